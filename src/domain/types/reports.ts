@@ -1,0 +1,129 @@
+import type { IsoDate, Money, Timestamp } from './primitives';
+
+export interface WishlistTotals {
+  adds: number;
+  removes: number;
+  purchases: number;
+  gifts: number;
+}
+
+/** Three views of one game's wishlist activity on one GMT day. */
+export interface WishlistDetails {
+  countries: (WishlistTotals & { countryCode: string })[];
+  /** `languageCode` is Steam's API code in lower case, such as `schinese`. */
+  languages: (WishlistTotals & { languageCode: string })[];
+  /** Covers only players with a platform preference, so the sum is below `adds`. */
+  platformAdds: { windows: number; mac: number; linux: number };
+}
+
+export interface WishlistDay {
+  totals: WishlistTotals;
+  details: WishlistDetails;
+}
+
+export type SalesCategory = 'package' | 'inGame' | 'activation';
+
+/** One line of a sales report. Its storage key holds the App ID and the date. */
+export interface SalesRow {
+  category: SalesCategory;
+  packageId: number | null;
+  bundleId: number | null;
+  /** Empty when Valve sends none. */
+  countryCode: string;
+  /** Empty when Valve sends none, as for in-game purchases. */
+  platform: string;
+  discountPct: number | null;
+  /** Valve's `additional_revenue_share_tier`. */
+  shareTier: number;
+  /** Packages, in-game items or activations, depending on `category`. */
+  unitsGross: number;
+  /** Positive for a return. */
+  unitsReturned: number;
+  grossUsd: Money;
+  /** Positive for a return. */
+  returnsUsd: Money;
+  taxUsd: Money;
+  netUsd: Money;
+}
+
+export interface SalesTotals {
+  grossUsd: Money;
+  /** Positive for a return. */
+  returnsUsd: Money;
+  taxUsd: Money;
+  netUsd: Money;
+  /** Store packages only, as are `unitsReturned` and `unitsDiscounted`. */
+  unitsSold: number;
+  unitsReturned: number;
+  unitsDiscounted: number;
+  /** Sum of `discountPct` over every discounted unit. */
+  discountPctSum: number;
+  keyActivations: number;
+  /** The part of `netUsd` in revenue share tier 1. */
+  tier1NetUsd: Money;
+  /** The part of `netUsd` in revenue share tier 2. */
+  tier2NetUsd: Money;
+}
+
+export interface StoredDay<Totals> {
+  totals: Totals;
+  /** Start time of the request; 0 marks a day that must be fetched again. */
+  fetchedAt: Timestamp;
+}
+
+/** The wishlist balance at the end of `throughDate`. */
+export interface BalanceCheckpoint {
+  balance: number;
+  throughDate: IsoDate;
+  source: 'reports' | 'user';
+}
+
+export interface WishlistHistory {
+  /** `totals` is null when Valve sent no report for the day. */
+  days: Record<IsoDate, StoredDay<WishlistTotals | null>>;
+  /** Valve's `app_min_date`: the first day with wishlist data. */
+  firstDate: IsoDate | null;
+  balanceCheckpoint: BalanceCheckpoint | null;
+}
+
+/** The state of a game's sales after its last changed-dates request. */
+export interface SalesSyncState {
+  highWatermark: string;
+  changedDatesFetchedAt: Timestamp;
+  /** Earlier dates were never fetched or have been pruned. */
+  startDate: IsoDate;
+  /** Dates that Valve reported as changed and that are not stored yet. */
+  pendingSalesDates: IsoDate[];
+}
+
+export interface SalesHistory {
+  /** A day without rows for the game has no entry. */
+  days: Record<IsoDate, StoredDay<SalesTotals>>;
+  syncState: SalesSyncState | null;
+}
+
+/** Everything that screens need of one game's reports without reading rows. */
+export interface DailyTotals {
+  wishlist: WishlistHistory;
+  sales: SalesHistory;
+  /** The last wishlist request found that the key cannot read this game. */
+  isOutsideAccount: boolean;
+}
+
+/**
+ * A day as screens show it. Only a `reported` day has a value. `isComplete`
+ * means that the value was fetched or confirmed after the day ended.
+ */
+export type ReportDay<Value> =
+  | { date: IsoDate; status: 'reported'; value: Value; isComplete: boolean }
+  | { date: IsoDate; status: 'unpublished' | 'notLoaded' };
+
+export type ReportedDay<Value> = Extract<
+  ReportDay<Value>,
+  { status: 'reported' }
+>;
+
+export interface DimensionLabels {
+  countries: Record<string, { name: string; region: string }>;
+  packages: Record<number, string>;
+}
