@@ -1,0 +1,31 @@
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
+import { LIBRARY_DIRECTORY, listFiles, readText } from './projectFiles';
+
+registerDynamicLanguage({ kotlin, swift });
+
+function findErrorLines(node: SgNode): number[] {
+  // The parser recovers from a missing token by inserting an empty leaf.
+  const isMissingToken = node.isLeaf() && node.text() === '';
+  return node.kind() === 'ERROR' || isMissingToken
+    ? [node.range().start.line + 1]
+    : node.children().flatMap(findErrorLines);
+}
+
+it.each([
+  ...listFiles('ios/Launchtally', '.swift'),
+  ...listFiles('ios/LaunchtallyWidget', '.swift'),
+  ...listFiles(`${LIBRARY_DIRECTORY}/ios`, '.swift'),
+])('%s is valid Swift syntax', filePath => {
+  expect(findErrorLines(parse('swift', readText(filePath)).root())).toEqual([]);
+});
+
+it.each([
+  ...listFiles('android/app/src', '.kt'),
+  ...listFiles(`${LIBRARY_DIRECTORY}/android/src`, '.kt'),
+])('%s is valid Kotlin syntax', filePath => {
+  expect(findErrorLines(parse('kotlin', readText(filePath)).root())).toEqual(
+    [],
+  );
+});
