@@ -4,6 +4,7 @@ export const ERROR_CODES = [
   'timeout',
   'rateLimited',
   'serverError',
+  'hostRefused',
   'malformedResponse',
   'salesPageLimit',
   'clockMismatch',

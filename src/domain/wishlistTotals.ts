@@ -1,4 +1,8 @@
-import type { WishlistTotals } from './types';
+import type {
+  CountryWishlistTotals,
+  WishlistDay,
+  WishlistTotals,
+} from './types';
 
 export const ZERO_WISHLIST_TOTALS: WishlistTotals = {
   adds: 0,
@@ -20,4 +24,22 @@ export function sumWishlistTotals(list: WishlistTotals[]): WishlistTotals {
     sum.gifts += totals.gifts;
   }
   return sum;
+}
+
+/** The day's countries, plus a row with an empty code for any remainder. */
+export function listCountryRows({
+  totals,
+  details,
+}: WishlistDay): CountryWishlistTotals[] {
+  const listed = sumWishlistTotals(details.countries);
+  const remainder: WishlistTotals = {
+    adds: totals.adds - listed.adds,
+    removes: totals.removes - listed.removes,
+    purchases: totals.purchases - listed.purchases,
+    gifts: totals.gifts - listed.gifts,
+  };
+  const hasRemainder = Object.values(remainder).some(count => count !== 0);
+  return hasRemainder
+    ? [...details.countries, { ...remainder, countryCode: '' }]
+    : details.countries;
 }

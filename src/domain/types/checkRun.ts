@@ -6,7 +6,7 @@ export type CheckStatus = 'running' | 'ok' | 'partial' | 'failed';
 export type CheckSubject = 'sales' | 'wishlist' | 'store';
 
 export interface CheckFailure {
-  subject: CheckSubject;
+  subject: CheckSubject | 'changedDates';
   code: ErrorCode;
   /** Failed days for `sales` and `wishlist`; failed calls for `store`. */
   count: number;

@@ -7,11 +7,19 @@ export interface WishlistTotals {
   gifts: number;
 }
 
+export interface CountryWishlistTotals extends WishlistTotals {
+  countryCode: string;
+}
+
+export interface LanguageWishlistTotals extends WishlistTotals {
+  /** Steam's API code in lower case, such as `schinese`. */
+  languageCode: string;
+}
+
 /** Three views of one game's wishlist activity on one GMT day. */
 export interface WishlistDetails {
-  countries: (WishlistTotals & { countryCode: string })[];
-  /** `languageCode` is Steam's API code in lower case, such as `schinese`. */
-  languages: (WishlistTotals & { languageCode: string })[];
+  countries: CountryWishlistTotals[];
+  languages: LanguageWishlistTotals[];
   /** Covers only players with a platform preference, so the sum is below `adds`. */
   platformAdds: { windows: number; mac: number; linux: number };
 }
@@ -69,6 +77,8 @@ export interface StoredDay<Totals> {
   totals: Totals;
   /** Start time of the request; 0 marks a day that must be fetched again. */
   fetchedAt: Timestamp;
+  /** The day's rows in a detailed export. */
+  rowCount: number;
 }
 
 /** The wishlist balance at the end of `throughDate`. */

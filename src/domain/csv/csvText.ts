@@ -1,0 +1,31 @@
+import Papa from 'papaparse';
+import { roundToCents } from '../money';
+import type { Money } from '../types';
+
+export type CsvRow = (string | number | null)[];
+
+/** Excel reads a file as UTF-8 only when it starts with a byte order mark. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+/**
+ * Keeps a spreadsheet from evaluating text as a formula. papaparse's
+ * `escapeFormulae` is unsuitable, because it also prefixes `-19.99`.
+ */
+export function escapeTextCell(text: string): string {
+  return /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+}
+
+export function formatUsdCell(amount: Money): string {
+  return (roundToCents(amount) / 100).toFixed(2);
+}
+
+export function serializeRows(rows: CsvRow[]): string {
+  return rows.length === 0
+    ? ''
+    : Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
+}
+
+export function serializeHeader(columns: string[]): string {
+  return BYTE_ORDER_MARK + serializeRows([columns]);
+}

@@ -1,0 +1,127 @@
+import union from 'lodash/union';
+import { getLaterDate } from './reportDates';
+import type {
+  DailyTotals,
+  IsoDate,
+  SalesTotals,
+  StoredDay,
+  Timestamp,
+  WishlistTotals,
+} from './types';
+
+export interface ChangedDatesUpdate {
+  /** The `highwatermark` parameter of the request. */
+  requestedWatermark: string;
+  highWatermark: string;
+  dates: IsoDate[];
+  fetchedAt: Timestamp;
+  retentionStartDate: IsoDate;
+}
+
+export function applyChangedDates(
+  game: DailyTotals,
+  update: ChangedDatesUpdate,
+): DailyTotals {
+  const { days, syncState } = game.sales;
+  // A response to another watermark need not list a date that lost all its rows.
+  const unconfirmedDates =
+    syncState?.highWatermark === update.requestedWatermark
+      ? []
+      : Object.keys(days);
+  const startDate = getLaterDate(
+    syncState?.startDate ?? update.retentionStartDate,
+    update.retentionStartDate,
+  );
+  const pendingSalesDates = union(
+    syncState?.pendingSalesDates,
+    unconfirmedDates,
+    update.dates,
+  ).filter(date => date >= startDate);
+  return {
+    ...game,
+    sales: {
+      days,
+      syncState: {
+        highWatermark: update.highWatermark,
+        changedDatesFetchedAt: update.fetchedAt,
+        startDate,
+        pendingSalesDates,
+      },
+    },
+  };
+}
+
+/** Replaces the whole date. A null `day` means that the game has no rows on it. */
+export function applySalesDay(
+  game: DailyTotals,
+  pacificDate: IsoDate,
+  day: StoredDay<SalesTotals> | null,
+): DailyTotals {
+  const { syncState } = game.sales;
+  const days = { ...game.sales.days };
+  if (day) {
+    days[pacificDate] = day;
+  } else {
+    delete days[pacificDate];
+  }
+  return {
+    ...game,
+    sales: {
+      days,
+      syncState: syncState && {
+        ...syncState,
+        pendingSalesDates: syncState.pendingSalesDates.filter(
+          date => date !== pacificDate,
+        ),
+      },
+    },
+  };
+}
+
+export function applyWishlistDay(
+  game: DailyTotals,
+  gmtDate: IsoDate,
+  day: StoredDay<WishlistTotals | null>,
+  firstDate: IsoDate | null,
+): DailyTotals {
+  return {
+    ...game,
+    isOutsideAccount: false,
+    wishlist: {
+      ...game.wishlist,
+      days: { ...game.wishlist.days, [gmtDate]: day },
+      firstDate: firstDate ?? game.wishlist.firstDate,
+    },
+  };
+}
+
+/** Keeps the totals of `pacificDates`, and makes the next check fetch them. */
+export function invalidateSalesDays(
+  game: DailyTotals,
+  pacificDates: IsoDate[],
+): DailyTotals {
+  const { days, syncState } = game.sales;
+  if (!syncState) {
+    return game;
+  }
+  const pendingSalesDates = union(syncState.pendingSalesDates, pacificDates);
+  return {
+    ...game,
+    sales: { days, syncState: { ...syncState, pendingSalesDates } },
+  };
+}
+
+/** Keeps the totals of `gmtDates`, and makes the next check fetch them. */
+export function invalidateWishlistDays(
+  game: DailyTotals,
+  gmtDates: IsoDate[],
+): DailyTotals {
+  const days = { ...game.wishlist.days };
+  for (const date of gmtDates) {
+    const day = days[date];
+    if (day?.totals) {
+      days[date] = { ...day, fetchedAt: 0 };
+    }
+  }
+  return { ...game, wishlist: { ...game.wishlist, days } };
+}
