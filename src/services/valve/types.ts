@@ -16,7 +16,7 @@ export interface ChangedDates {
 
 /** Every page of one Pacific day. */
 export interface SalesReport {
-  /** Only the requested App IDs that have rows. */
+  /** One entry for each requested App ID; a game without rows has an empty list. */
   rowsByAppId: Map<number, SalesRow[]>;
   labels: DimensionLabels;
 }
