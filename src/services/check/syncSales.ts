@@ -1,0 +1,125 @@
+import union from 'lodash/union';
+import uniq from 'lodash/uniq';
+import { AppError } from '../../domain/AppError';
+import {
+  applyChangedDates,
+  applySalesDay,
+} from '../../domain/dailyTotalsUpdates';
+import { mergeLabels } from '../../domain/dimensionLabels';
+import { getRetentionRange } from '../../domain/reportDates';
+import { sumSalesRows } from '../../domain/salesTotals';
+import {
+  getDailyTotals,
+  pruneStoredData,
+  updateDailyTotals,
+  updateSettings,
+} from '../../domain/storedData';
+import type {
+  IsoDate,
+  SalesSyncState,
+  SalesTotals,
+  StoredDay,
+} from '../../domain/types';
+import { getRowsKey } from '../storage/storageKeys';
+import { encodeSalesRows } from '../storage/tuples/salesRows';
+import { INITIAL_WATERMARK } from '../valve/changedDates';
+import type { CheckContext } from './types';
+
+function getSyncState(
+  { database }: CheckContext,
+  appId: number,
+): SalesSyncState | null {
+  return getDailyTotals(database.getData(), appId).sales.syncState;
+}
+
+/** Rows of inactive games are discarded, so a game that joins needs every date. */
+function chooseWatermark(context: CheckContext): string {
+  const [watermark, ...otherWatermarks] = uniq(
+    context.appIds.map(appId => getSyncState(context, appId)?.highWatermark),
+  );
+  return watermark && otherWatermarks.length === 0
+    ? watermark
+    : INITIAL_WATERMARK;
+}
+
+/** Stores the new watermark and the dates that it covers in one write. */
+export async function syncChangedDates(context: CheckContext): Promise<void> {
+  const { client, database, clock, tracker, appIds, today } = context;
+  const requestedWatermark = chooseWatermark(context);
+  const fetchedAt = clock.getTime();
+  const changedDates = await client.fetchChangedDates(requestedWatermark);
+  tracker.hasReachedValve = true;
+
+  await database.updateData(data => {
+    // Pruning comes first: under the new state, expired days that were never
+    // fetched would count toward goals as zeros.
+    const prunedData = updateSettings(pruneStoredData(data, today), {
+      hasSalesAccess: changedDates !== null,
+    });
+    if (!changedDates) {
+      return prunedData;
+    }
+    const retentionStartDate = getRetentionRange(today.sales).startDate;
+    return updateDailyTotals(prunedData, appIds, totals =>
+      applyChangedDates(totals, {
+        ...changedDates,
+        requestedWatermark,
+        fetchedAt,
+        retentionStartDate,
+      }),
+    );
+  });
+
+  if (!changedDates && appIds.some(appId => getSyncState(context, appId))) {
+    throw new AppError(
+      'noSalesAccess',
+      'Changed-dates response is empty for a key that returned sales before',
+    );
+  }
+}
+
+export function listPendingSalesDates(context: CheckContext): IsoDate[] {
+  return union(
+    ...context.appIds.map(
+      appId => getSyncState(context, appId)?.pendingSalesDates,
+    ),
+  );
+}
+
+/** Replaces the date's rows and totals, and clears it as pending, in one write. */
+export async function syncSalesDate(
+  context: CheckContext,
+  pacificDate: IsoDate,
+): Promise<void> {
+  const { client, database, clock, tracker } = context;
+  const appIds = context.appIds.filter(appId =>
+    getSyncState(context, appId)?.pendingSalesDates.includes(pacificDate),
+  );
+  const fetchedAt = clock.getTime();
+  const { rowsByAppId, labels } = await client.fetchSales(pacificDate, appIds);
+
+  const days = new Map<number, StoredDay<SalesTotals>>();
+  const rowEntries: Record<string, string> = {};
+  for (const [appId, rows] of rowsByAppId) {
+    if (rows.length > 0) {
+      days.set(appId, {
+        totals: sumSalesRows(rows),
+        fetchedAt,
+        rowCount: rows.length,
+      });
+      rowEntries[getRowsKey('sales', appId, pacificDate)] =
+        encodeSalesRows(rows);
+    }
+  }
+  await database.updateData(
+    data => ({
+      ...updateDailyTotals(data, appIds, (totals, appId) =>
+        applySalesDay(totals, pacificDate, days.get(appId) ?? null),
+      ),
+      dimensionLabels: mergeLabels(data.dimensionLabels, labels),
+    }),
+    rowEntries,
+  );
+  tracker.hasReachedValve = true;
+  tracker.recordStoredItem('sales');
+}
