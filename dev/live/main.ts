@@ -1,0 +1,37 @@
+import { setInterval } from 'node:timers';
+import { timerClock } from '../../src/services/timerClock';
+import { createNodeAdapter } from './createNodeAdapter';
+import { FileStorage } from './FileStorage';
+import { parseOptions, USAGE } from './parseOptions';
+import { runLiveCheck } from './runLiveCheck';
+
+const SAVE_INTERVAL_MS = 5000;
+
+function printMessage(message: string): void {
+  process.stderr.write(`${message}\n`);
+}
+
+async function main(): Promise<void> {
+  const options = parseOptions(process.argv.slice(2), process.env);
+  const storage = new FileStorage(options.stateFile);
+  // An unwritable path fails here, before any request.
+  storage.saveFile();
+  // An interrupted run continues from the last save.
+  setInterval(() => storage.saveFile(), SAVE_INTERVAL_MS).unref();
+
+  const httpAdapter = createNodeAdapter(options.origin);
+  const { csvText, exitCode } = await runLiveCheck(options, {
+    httpAdapter,
+    storage,
+    clock: timerClock,
+    printMessage,
+  });
+  process.stdout.write(csvText);
+  storage.saveFile();
+  process.exitCode = exitCode;
+}
+
+main().catch((error: Error) => {
+  printMessage(`${error.message}\n${USAGE}`);
+  process.exitCode = 1;
+});
