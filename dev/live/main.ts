@@ -1,4 +1,3 @@
-import { setInterval } from 'node:timers';
 import { timerClock } from '../../src/services/timerClock';
 import { createNodeAdapter } from './createNodeAdapter';
 import { FileStorage } from './FileStorage';
@@ -17,7 +16,7 @@ async function main(): Promise<void> {
   // An unwritable path fails here, before any request.
   storage.saveFile();
   // An interrupted run continues from the last save.
-  setInterval(() => storage.saveFile(), SAVE_INTERVAL_MS).unref();
+  const saveTimer = setInterval(() => storage.saveFile(), SAVE_INTERVAL_MS);
 
   const httpAdapter = createNodeAdapter(options.origin);
   const { csvText, exitCode } = await runLiveCheck(options, {
@@ -25,7 +24,7 @@ async function main(): Promise<void> {
     storage,
     clock: timerClock,
     printMessage,
-  });
+  }).finally(() => clearInterval(saveTimer));
   process.stdout.write(csvText);
   storage.saveFile();
   process.exitCode = exitCode;

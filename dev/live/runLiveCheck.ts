@@ -7,6 +7,7 @@ import { getErrorCode } from '../../src/domain/AppError';
 import { getRangeEndingOn } from '../../src/domain/reportDates';
 import type { CheckStatus } from '../../src/domain/types';
 import type { Clock } from '../../src/services/types';
+import type { GameCandidate } from '../../src/services/valve/fetchGameCandidate';
 import { createStore } from '../../src/store/createStore';
 import {
   selectDailyTotals,
@@ -18,11 +19,7 @@ import {
 import { connectApiKey, storeApiKey } from '../../src/store/thunks/apiKey';
 import { refreshEntitlement } from '../../src/store/thunks/billing';
 import { runCheck } from '../../src/store/thunks/check';
-import {
-  addGames,
-  type GameCandidate,
-  lookUpGame,
-} from '../../src/store/thunks/games';
+import { addGames, lookUpGame } from '../../src/store/thunks/games';
 import { createCsv } from '../../src/store/thunks/reports';
 import { startApp } from '../../src/store/thunks/startup';
 import type { AppStore } from '../../src/store/types';

@@ -5,12 +5,7 @@ import {
   type StoredData,
   updateSettings,
 } from '../../domain/storedData';
-import type {
-  CheckKind,
-  CheckRun,
-  Settings,
-  Timestamp,
-} from '../../domain/types';
+import type { CheckKind, CheckRun, Timestamp } from '../../domain/types';
 
 export function createCheckRun(
   kind: CheckKind,
