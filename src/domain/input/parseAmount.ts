@@ -12,11 +12,14 @@ export type AmountProblem =
   | 'notPositive'
   | 'tooLarge';
 
+const ARABIC_DECIMAL_SEPARATOR = '\u066B';
+
 /** `1.250` is 1250 in German and 1.25 in English. */
 const AMBIGUOUS_PATTERN = /^(\d{1,3}\.|0,)\d{3}$/;
 
 /** Each captures the integer part and an optional fraction. */
 const NUMBER_PATTERNS = [
+  /^(0?)[.,](\d{1,2})$/, // .50 or 0,5
   /^(\d+)(?:[.,](\d{0,2}))?$/, // 2500.50 or 2500,50
   /^(\d{1,3}(?:[ '’]\d{3})+)(?:[.,](\d{0,2}))?$/, // 2 500,50 or 2'500.50
   /^(\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{0,2}))?$/, // 2,500.50 or 1,00,000
@@ -28,10 +31,9 @@ export function parseAmount(
   text: string,
   unit: MetricUnit,
 ): ParseResult<number, AmountProblem> {
-  const input = normalizeInput(text).replace(
-    /^(usd|us\$|\$) ?| ?(usd|\$)$/gi,
-    '',
-  );
+  const input = normalizeInput(text)
+    .replace(/^(usd|us\$|\$) ?| ?(usd|\$)$/gi, '')
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.');
   if (input === '') {
     return { problem: 'empty' };
   }

@@ -2,9 +2,11 @@ import { normalizeInput } from './normalizeInput';
 
 const MAX_APP_ID = 2 ** 32 - 1;
 
-/** Each captures the App ID from text without `http://`, `https://` or `www.`. */
-const APP_ID_PATTERNS = [
-  /^(?:app ?(?:id)?:? ?)?#?(\d+)$/,
+/** Such as `480`, `App ID: 480` or `(480)`. */
+const APP_ID_PATTERN = /^(?:app ?(?:id)?:? ?)?[#(]?(\d+)\)?$/;
+
+/** Each captures the App ID from a link without `http://`, `https://` or `www.`. */
+const LINK_PATTERNS = [
   /^store\.steampowered\.com\/(?:agecheck\/|news\/)?app\/(\d+)\b/,
   /^steamcommunity\.com\/(?:app|games)\/(\d+)\b/,
   /^partner\.steam(?:games|powered)\.com\/apps?\/[a-z]+\/(\d+)\b/,
@@ -13,14 +15,20 @@ const APP_ID_PATTERNS = [
   /^steam:\/\/store\/(\d+)\b/,
 ];
 
+/** A shared link can follow a title or be enclosed in brackets. */
+function findLinkedAppId(input: string): string | undefined {
+  return input
+    .split(/[ <(]/)
+    .map(word => word.replace(/^(https?:\/\/)?(www\.)?/, ''))
+    .flatMap(link => LINK_PATTERNS.map(pattern => pattern.exec(link)?.[1]))
+    .find(Boolean);
+}
+
 /** Reads an App ID or a Steam store, community or Steamworks link. */
 export function parseAppId(text: string): number | null {
-  const input = normalizeInput(text)
-    .toLowerCase()
-    .replace(/^(https?:\/\/)?(www\.)?/, '');
-  const digits = APP_ID_PATTERNS.map(pattern => pattern.exec(input)?.[1]).find(
-    Boolean,
+  const input = normalizeInput(text).toLowerCase();
+  const appId = Number(
+    APP_ID_PATTERN.exec(input)?.[1] ?? findLinkedAppId(input),
   );
-  const appId = Number(digits);
   return appId >= 1 && appId <= MAX_APP_ID ? appId : null;
 }
