@@ -11,7 +11,7 @@ export const DEFAULT_LIFT_DAY_COUNT = 3;
 export interface EventLift {
   /** The total over the complete days, minus `baselineMedian` for each. */
   difference: number;
-  /** Null when `baselineMedian` is zero or less. */
+  /** Null when `baselineMedian` is zero or less, or the total is negative. */
   multiple: number | null;
   baselineMedian: number;
   completeDayCount: number;
@@ -49,7 +49,7 @@ export function calculateEventLift(
   const expectedTotal = baselineMedian * completeDays.length;
   return {
     difference: total - expectedTotal,
-    multiple: expectedTotal > 0 ? total / expectedTotal : null,
+    multiple: expectedTotal > 0 && total >= 0 ? total / expectedTotal : null,
     baselineMedian,
     completeDayCount: completeDays.length,
   };

@@ -23,7 +23,8 @@ export interface GoalPace {
   projectedDate: IsoDate | null;
 }
 
-function calculateDailyRate(
+/** The total of the last seven complete days. */
+function calculateWeeklyTotal(
   goal: Goal,
   games: TotalsByAppId,
   today: IsoDate,
@@ -38,20 +39,19 @@ function calculateDailyRate(
     goalGames,
     getRangeEndingOn(endDate, WEEK_DAY_COUNT),
   );
-  return week.totals === null || week.notLoadedDayCount > 0
-    ? null
-    : week.totals / WEEK_DAY_COUNT;
+  return week.notLoadedDayCount > 0 ? null : week.totals;
 }
 
 function projectDate(
   remaining: number,
-  dailyRate: number | null,
+  weeklyTotal: number | null,
   today: IsoDate,
 ): IsoDate | null {
-  if (dailyRate === null || dailyRate <= 0) {
+  if (weeklyTotal === null || weeklyTotal <= 0) {
     return null;
   }
-  const dayCount = Math.ceil(remaining / dailyRate);
+  // One division of integers, so that a rounding error cannot add a day.
+  const dayCount = Math.ceil((remaining * WEEK_DAY_COUNT) / weeklyTotal);
   return dayCount > MAX_PROJECTION_DAY_COUNT ? null : addDays(today, dayCount);
 }
 
@@ -73,8 +73,9 @@ export function calculateGoalPace(
     };
   }
 
-  const dailyRate = calculateDailyRate(goal, games, today);
-  const projectedDate = projectDate(remaining, dailyRate, today);
+  const weeklyTotal = calculateWeeklyTotal(goal, games, today);
+  const dailyRate = weeklyTotal === null ? null : weeklyTotal / WEEK_DAY_COUNT;
+  const projectedDate = projectDate(remaining, weeklyTotal, today);
   if (deadline === null) {
     return {
       status: 'open',

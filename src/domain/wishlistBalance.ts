@@ -1,5 +1,6 @@
+import findLast from 'lodash/findLast';
 import { addDays, getRetentionRange, listDates } from './reportDates';
-import { getWishlistDay, listReportedValues } from './reportDays';
+import { getWishlistDay, isReported, listReportedValues } from './reportDays';
 import type { BalanceCheckpoint, DailyTotals, IsoDate } from './types';
 import { calculateWishlistNet, sumWishlistTotals } from './wishlistTotals';
 
@@ -74,7 +75,9 @@ export function calculateWishlistBalance(
   if (startDate < retentionStartDate) {
     return {
       status: 'needsEntry',
-      hasGap: game.wishlist.balanceCheckpoint !== null,
+      hasGap:
+        game.wishlist.balanceCheckpoint !== null ||
+        checkpoint.throughDate > storedCheckpoint.throughDate,
     };
   }
 
@@ -82,10 +85,11 @@ export function calculateWishlistBalance(
   const days = listDates({ startDate, endDate: today }).map(date =>
     getWishlistDay(game, date),
   );
-  const loadedDays = days.filter(day => day.status !== 'notLoaded');
-  const throughDate =
-    loadedDays[loadedDays.length - 1]?.date ?? checkpoint.throughDate;
-  if (days.some(day => day.status === 'notLoaded' && day.date < throughDate)) {
+  const lastLoadedDate =
+    findLast(days, day => day.status !== 'notLoaded')?.date ?? startDate;
+  if (
+    days.some(day => day.status === 'notLoaded' && day.date < lastLoadedDate)
+  ) {
     return { status: 'notLoaded' };
   }
   const netChange = calculateWishlistNet(
@@ -94,7 +98,7 @@ export function calculateWishlistBalance(
   return {
     status: 'known',
     balance: checkpoint.balance + netChange,
-    throughDate,
+    throughDate: findLast(days, isReported)?.date ?? checkpoint.throughDate,
     source: checkpoint.source,
   };
 }

@@ -88,8 +88,10 @@ export function formatAxisTick(value: number, unit: MetricUnit): string {
     ({ divisor }) => Math.abs(amount) >= divisor,
   );
   const scaledAmount = amount / (magnitude?.divisor ?? 1);
+  const showsCents = unit === 'usd' && !magnitude && !Number.isInteger(amount);
+  const format = showsCents ? hundredthsFormat : shortFormat;
   return (
-    formatWithSign(scaledAmount, shortFormat, unit === 'usd' ? '$' : '') +
+    formatWithSign(scaledAmount, format, unit === 'usd' ? '$' : '') +
     (magnitude?.suffix ?? '')
   );
 }
@@ -105,5 +107,6 @@ export function formatQuantity(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+  const isSingular = Math.round(Math.abs(count)) === 1;
+  return `${formatCount(count)} ${isSingular ? singular : plural}`;
 }
