@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCardTextWidth } from '../../hooks/useCardTextWidth';
+import { type Tone, TONES } from '../../styles/colors';
+import { useColors } from '../../styles/theme';
+import { AppText } from '../AppText/AppText';
+import { Icon, type IconName } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { TextButton } from '../TextButton/TextButton';
+import { styles } from './styles';
+
+const MIN_INLINE_ACTION_WIDTH = 220;
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface BannerProps {
+  icon: IconName;
+  tone: Tone;
+  title?: string;
+  message: string;
+  action?: Action;
+}
+
+export function Banner({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  const textColor = tone === 'accent' ? 'text' : foreground;
+  const isActionBelow = useCardTextWidth() < MIN_INLINE_ACTION_WIDTH;
+  return (
+    <View
+      style={[
+        styles.banner,
+        !isActionBelow && styles.inline,
+        { backgroundColor: colors[background] },
+      ]}>
+      <Row grow={!isActionBelow} align="flex-start" style={styles.message}>
+        <View style={styles.icon}>
+          <Icon name={icon} color={foreground} />
+        </View>
+        <AppText color={textColor}>
+          {title !== undefined && (
+            <AppText variant="bodyStrong" color={textColor}>
+              {title}{' '}
+            </AppText>
+          )}
+          {message}
+        </AppText>
+      </Row>
+      {action && <TextButton {...action} color={textColor} />}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { type Context, useContext } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(
+      'useRequiredContext was called outside the context’s provider',
+    );
+  }
+  return value;
+}
