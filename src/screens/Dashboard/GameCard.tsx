@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { AppText, Caption } from '../../components/AppText/AppText';
+import { Badge } from '../../components/Badge/Badge';
+import { Card } from '../../components/Card/Card';
+import { GameArtwork } from '../../components/GameArtwork/GameArtwork';
+import { Column, Row } from '../../components/Layout/Layout';
+import { Sparkline } from '../../components/Sparkline/Sparkline';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { calculateBarHeights } from '../../domain/sparkline';
+import type { Game } from '../../domain/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCardTextWidth } from '../../hooks/useCardTextWidth';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectDailyTotals,
+  selectIsReadOnly,
+  selectReportDates,
+  selectStoreSnapshot,
+} from '../../store/selectors';
+import { OUTSIDE_ACCOUNT_MESSAGE } from '../../utils/describeCoverage';
+import {
+  describeReleaseState,
+  describeReviewScore,
+} from '../../utils/describeStoreData';
+import { GameCardFigures } from './GameCardFigures';
+
+const MIN_SPARKLINE_CARD_WIDTH = 290;
+
+/** Selects only its own game's data, so another game's day does not render it. */
+export const GameCard = memo(function GameCardContent({
+  game,
+}: {
+  game: Game;
+}): ReactElement {
+  const { appId } = game;
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectReportDates);
+  const totals = useAppSelector(state => selectDailyTotals(state, appId));
+  const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
+  const isReadOnly = useAppSelector(state => selectIsReadOnly(state, appId));
+  const hasRoomForSparkline = useCardTextWidth() >= MIN_SPARKLINE_CARD_WIDTH;
+  const subtitle =
+    describeReviewScore(snapshot) ?? describeReleaseState(snapshot);
+  return (
+    <Touchable
+      testID={`game-card-${appId}`}
+      onPress={() => navigation.navigate('GameDetail', { appId })}>
+      <Card>
+        <Row gap="md">
+          <GameArtwork game={game} />
+          <Column grow align="flex-start">
+            <AppText variant="item" numberOfLines={2}>
+              {game.name}
+            </AppText>
+            {subtitle !== null && <Caption>{subtitle}</Caption>}
+            {isReadOnly && !hasRoomForSparkline && (
+              <Badge label="Read-only" icon="lock" />
+            )}
+          </Column>
+          {hasRoomForSparkline &&
+            (isReadOnly ? (
+              <Badge label="Read-only" icon="lock" />
+            ) : (
+              <Sparkline
+                barHeights={calculateBarHeights(totals, today.wishlist)}
+                width={58}
+                height={30}
+              />
+            ))}
+        </Row>
+        {totals.isOutsideAccount ? (
+          <Row>
+            <Badge
+              label={OUTSIDE_ACCOUNT_MESSAGE}
+              icon="triangle-exclamation"
+              tone="warning"
+            />
+          </Row>
+        ) : (
+          <GameCardFigures
+            totals={totals}
+            snapshot={snapshot}
+            isReadOnly={isReadOnly}
+          />
+        )}
+      </Card>
+    </Touchable>
+  );
+});

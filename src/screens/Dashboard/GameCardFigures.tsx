@@ -1,0 +1,113 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Caption } from '../../components/AppText/AppText';
+import { Figure, getSignColor } from '../../components/Figure/Figure';
+import { Row } from '../../components/Layout/Layout';
+import { summarizeLastWeek } from '../../domain/dashboard';
+import { METRICS } from '../../domain/metrics';
+import { findNoSalesReason } from '../../domain/noSalesReason';
+import type { DailyTotals, StoreSnapshot } from '../../domain/types';
+import { calculateWishlistBalance } from '../../domain/wishlistBalance';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectIsChecking,
+  selectReportDates,
+  selectSettings,
+} from '../../store/selectors';
+import { describeNotLoadedDays } from '../../utils/describeCoverage';
+import {
+  addPlusSign,
+  formatCount,
+  formatMetric,
+  NO_VALUE,
+} from '../../utils/formatNumbers';
+import { useStyles } from './styles';
+
+interface CardFigureProps extends ComponentProps<typeof Figure> {
+  label: string;
+}
+
+function CardFigure({ label, ...figureProps }: CardFigureProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.cardFigure}>
+      <Caption>{label}</Caption>
+      <Figure {...figureProps} />
+    </View>
+  );
+}
+
+interface GameCardFiguresProps {
+  totals: DailyTotals;
+  snapshot: StoreSnapshot;
+  isReadOnly: boolean;
+}
+
+export function GameCardFigures({
+  totals,
+  snapshot,
+  isReadOnly,
+}: GameCardFiguresProps): ReactElement {
+  const today = useAppSelector(selectReportDates);
+  const hasSalesAccess = useAppSelector(
+    state => selectSettings(state).hasSalesAccess,
+  );
+  const wishlistWeek = summarizeLastWeek(METRICS.wishlist_net, [totals], today);
+  const salesWeek = summarizeLastWeek(METRICS.net_usd, [totals], today);
+  const noSalesReason = findNoSalesReason(totals, snapshot, hasSalesAccess);
+  const balance =
+    noSalesReason === 'unreleased'
+      ? calculateWishlistBalance(totals, today.wishlist)
+      : null;
+  const notLoadedSalesDayCount = noSalesReason
+    ? 0
+    : salesWeek.notLoadedDayCount;
+  const coverageNote = describeNotLoadedDays(
+    Math.max(wishlistWeek.notLoadedDayCount, notLoadedSalesDayCount),
+  );
+  const isLoading = useAppSelector(
+    state => !isReadOnly && coverageNote !== null && selectIsChecking(state),
+  );
+  return (
+    <>
+      <Row wrap align="flex-start">
+        {balance && (
+          <CardFigure
+            label="Total wishlists"
+            text={
+              balance.status === 'known'
+                ? formatCount(balance.balance)
+                : NO_VALUE
+            }
+            isIncomplete={!isReadOnly && balance.status === 'notLoaded'}
+          />
+        )}
+        <CardFigure
+          label="Wishlist net"
+          text={addPlusSign(formatMetric(wishlistWeek.totals, 'count'))}
+          color={getSignColor(wishlistWeek.totals)}
+          isIncomplete={isLoading && wishlistWeek.notLoadedDayCount > 0}
+        />
+        {!balance && (
+          <CardFigure
+            label="Net sales"
+            text={formatMetric(noSalesReason ? null : salesWeek.totals, 'usd')}
+            isIncomplete={isLoading && notLoadedSalesDayCount > 0}
+          />
+        )}
+        <CardFigure
+          label="Playing now"
+          text={formatMetric(
+            isReadOnly ? null : snapshot.currentPlayers?.value ?? null,
+            'count',
+          )}
+          isIncomplete={!isReadOnly && !snapshot.currentPlayers}
+        />
+      </Row>
+      {coverageNote !== null && !isLoading && <Caption>{coverageNote}</Caption>}
+      {balance?.status === 'needsEntry' && (
+        <Caption>Open this game to enter its total wishlists.</Caption>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { AppText, Caption } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { ErrorText } from '../../components/ErrorText/ErrorText';
+import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
+import { ScreenFooter } from '../../components/Screen/Screen';
+import { MAX_EXPORT_ROW_COUNT } from '../../config/limits';
+import { EXPORT_FORMATS } from '../../domain/csv/csvRows';
+import { METRICS } from '../../domain/metrics';
+import { getDailyTotals } from '../../domain/storedData';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import {
+  countExportRows,
+  type ExportRequest,
+} from '../../services/reports/buildCsv';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { shareCsv } from '../../store/thunks/reports';
+import {
+  describeNotLoadedDays,
+  EMPTY_RANGE_MESSAGE,
+  joinDetails,
+} from '../../utils/describeCoverage';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
+import { formatQuantity } from '../../utils/formatNumbers';
+
+export function ExportFooter({
+  request,
+}: {
+  request: ExportRequest;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const data = useAppSelector(state => state.data);
+  const { runAction, isRunning, errorCode } = useAsyncAction();
+  const [writtenRowCount, setWrittenRowCount] = useState(0);
+  const abortController = useRef<AbortController>(null);
+  // The share sheet must not open after the user has left this screen.
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  const { report } = EXPORT_FORMATS[request.type];
+  const rowCount = countExportRows(data, request);
+  const isOverLimit = rowCount > MAX_EXPORT_ROW_COUNT;
+  const metric = report === 'sales' ? METRICS.net_usd : METRICS.wishlist_adds;
+  const { notLoadedDayCount } = metric.summarizeRange(
+    request.games.map(({ appId }) => getDailyTotals(data, appId)),
+    request.range,
+  );
+  const isRangeEmpty =
+    rowCount === 0 && notLoadedDayCount === 0 && request.games.length > 0;
+
+  function exportFile(): Promise<void> {
+    abortController.current = new AbortController();
+    setWrittenRowCount(0);
+    return dispatch(
+      shareCsv(request, {
+        signal: abortController.current.signal,
+        onProgress: setWrittenRowCount,
+      }),
+    );
+  }
+
+  return (
+    <ScreenFooter>
+      <AppText align="center" color="textSecondary">
+        <AppText variant="bodyStrong">
+          {formatQuantity(rowCount, 'row')}
+        </AppText>{' '}
+        · {joinDetails(formatDateRange(request.range), DAY_KIND_LABELS[report])}
+      </AppText>
+      {notLoadedDayCount > 0 && (
+        <Caption align="center" color="warning">
+          {describeNotLoadedDays(notLoadedDayCount)}, and left out of the file.
+        </Caption>
+      )}
+      {isRangeEmpty && <Caption align="center">{EMPTY_RANGE_MESSAGE}</Caption>}
+      <ErrorText
+        message={
+          isOverLimit
+            ? ERROR_MESSAGES.exportRowLimit
+            : errorCode && ERROR_MESSAGES[errorCode]
+        }
+      />
+      {isRunning && (
+        <ProgressBar
+          label="Export progress"
+          fraction={writtenRowCount / rowCount}
+          color="primary"
+        />
+      )}
+      <Button
+        label="Share CSV"
+        disabled={rowCount === 0 || isOverLimit}
+        isBusy={isRunning}
+        onPress={() => runAction(exportFile)}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,30 @@
+import sum from 'lodash/sum';
+import { listReportedValues } from '../../domain/reportDays';
+import type { ReportDay } from '../../domain/types';
+import { estimateTextWidth } from '../../styles/typography';
+
+export const DATE_COLUMN_WIDTH = 48;
+const COLUMN_GAP = 2;
+
+export interface TableColumn<Totals> {
+  title: string;
+  formatCell(totals: Totals): string;
+}
+
+/** Each column's width at font scale 1; null when they exceed `availableWidth`. */
+export function calculateColumnWidths<Totals>(
+  columns: TableColumn<Totals>[],
+  days: ReportDay<Totals>[],
+  availableWidth: number,
+): number[] | null {
+  const rows = listReportedValues(days);
+  const widths = columns.map(
+    ({ title, formatCell }) =>
+      COLUMN_GAP +
+      Math.max(
+        estimateTextWidth(title, 'caption'),
+        ...rows.map(totals => estimateTextWidth(formatCell(totals), 'body')),
+      ),
+  );
+  return DATE_COLUMN_WIDTH + sum(widths) <= availableWidth ? widths : null;
+}

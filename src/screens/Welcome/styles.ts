@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { SCREEN_MARGIN, SPACING } from '../../styles/measures';
+
+export const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { flexGrow: 1 },
+  introduction: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xxl,
+    paddingBottom: SPACING.lg,
+  },
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  wishlistCard: { transform: [{ translateX: -8 }, { rotate: '-3deg' }] },
+  salesCard: {
+    width: 252,
+    flexDirection: 'row',
+    alignItems: 'center',
+    transform: [{ translateX: 22 }, { translateY: -4 }, { rotate: '2deg' }],
+  },
+});
