@@ -85,9 +85,11 @@ export class FakeFileSharing implements FileSharing {
 
 export class FakeLinks implements SystemLinks {
   readonly openedUrls: string[] = [];
+  readonly openListeners = new Listeners<string>();
 
   async openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);
+    this.openListeners.emitValue(url);
   }
 
   openAppSettings(): Promise<void> {

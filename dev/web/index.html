@@ -1,0 +1,23 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Launchtally</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <div id="root"></div>
+    <template id="desk">
+      <div class="desk">
+        <div class="phone">
+          <iframe title="Launchtally" src="/?insets"></iframe>
+        </div>
+        <aside id="panel" aria-label="Development panel"></aside>
+      </div>
+    </template>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
