@@ -13,7 +13,6 @@ import {
   WISHLIST_METRICS,
   type WishlistMetricId,
 } from './metrics';
-import { calculateRowTotals } from './salesTotals';
 import type { DimensionLabels, SalesRow, WishlistDetails } from './types';
 
 export const WISHLIST_DIMENSIONS = [
@@ -112,15 +111,41 @@ export function addWishlistDetails(
   }
 }
 
+/** Rows with equal keys are in the same group. */
+const SALES_KEY_GETTERS: Record<
+  SalesGrouping['dimension'],
+  (row: SalesRow) => string | number
+> = {
+  country: row => row.countryCode,
+  region: row => row.countryCode,
+  package: row => row.packageId ?? row.category,
+  platform: row => row.platform,
+};
+
 export function addSalesRows(
   sums: GroupSums,
   { dimension, metricId }: SalesGrouping,
   labels: DimensionLabels,
   rows: SalesRow[],
 ): void {
-  const { getValue } = SALES_METRICS[metricId];
-  for (const row of rows) {
-    const value = getValue(calculateRowTotals(row));
+  // A day has thousands of rows and few keys, so labels are looked up per key.
+  const getKey = SALES_KEY_GETTERS[dimension];
+  const { getRowValue } = SALES_METRICS[metricId];
+  const subtotals = new Map<
+    string | number,
+    { row: SalesRow; value: number }
+  >();
+  rows.forEach(row => {
+    const key = getKey(row);
+    const subtotal = subtotals.get(key);
+    if (subtotal) {
+      subtotal.value += getRowValue(row);
+    } else {
+      subtotals.set(key, { row, value: getRowValue(row) });
+    }
+  });
+
+  for (const { row, value } of subtotals.values()) {
     if (dimension === 'platform') {
       const platform = row.platform || OTHER_LABEL;
       addToGroup(sums, platform, platform, value);

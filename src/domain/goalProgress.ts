@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+import sumBy from 'lodash/sumBy';
 import { METRICS } from './metrics';
 import {
   addDays,
@@ -99,47 +101,42 @@ export function calculateGoalProgress(
 ): GoalProgress {
   const metric = METRICS[goal.metric];
   const emptySubtotal = createEmptySubtotal(goal);
-  const contributions = listGoalGames(goal, games).map(([appId, game]) => ({
-    game,
-    subtotal: extendSubtotal(
+  const entries = listGoalGames(goal, games);
+  const goalGames = entries.map(([, game]) => game);
+  const subtotals = entries.map(([appId, game]) =>
+    extendSubtotal(
       goal,
       goal.prunedSubtotals[appId] ?? emptySubtotal,
       game,
       today,
     ),
-  }));
-  const { startDate, endDate } = getRetentionRange(today[metric.report]);
-
-  let value = contributions.reduce(
-    (sum, { subtotal }) => sum + subtotal.value,
-    0,
   );
+  // Pruning extends every subtotal of a goal to the same date.
+  const { throughDate } = maxBy(subtotals, 'throughDate') ?? emptySubtotal;
+
+  let value = sumBy(subtotals, 'value');
   let reachedDate: IsoDate | null = null;
-  const notLoadedDates = new Set<IsoDate>();
+  let notLoadedDayCount = 0;
   for (const date of listDates({
-    startDate,
-    endDate: limitToDeadline(goal, endDate),
+    startDate: addDays(throughDate, 1),
+    endDate: limitToDeadline(goal, today[metric.report]),
   })) {
-    const wasBelowTarget = value < goal.target;
-    for (const { game, subtotal } of contributions) {
-      const day =
-        date > subtotal.throughDate ? metric.getDay(game, date) : null;
-      if (day?.status === 'reported') {
-        value += day.value;
-      } else if (day?.status === 'notLoaded') {
-        notLoadedDates.add(date);
-      }
-    }
-    if (wasBelowTarget) {
+    if (value < goal.target) {
       reachedDate = date;
     }
+    const day = metric.summarizeRange(goalGames, {
+      startDate: date,
+      endDate: date,
+    });
+    value += day.totals ?? 0;
+    notLoadedDayCount += day.notLoadedDayCount;
   }
   return {
     value,
     reachedDate: value >= goal.target ? reachedDate : null,
-    hasUnfetchableDays: contributions.some(
-      ({ subtotal }) => subtotal.missingDayCount > 0,
+    hasUnfetchableDays: subtotals.some(
+      subtotal => subtotal.missingDayCount > 0,
     ),
-    notLoadedDayCount: notLoadedDates.size,
+    notLoadedDayCount,
   };
 }

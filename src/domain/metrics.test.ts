@@ -1,6 +1,12 @@
-import { buildDailyTotals, TODAY } from '../../test/buildRecords';
-import { type MetricId, METRICS } from './metrics';
+import sumBy from 'lodash/sumBy';
+import {
+  buildDailyTotals,
+  buildSalesRow,
+  TODAY,
+} from '../../test/buildRecords';
+import { type MetricId, METRICS, SALES_METRICS } from './metrics';
 import { listDates } from './reportDates';
+import { sumSalesRows } from './salesTotals';
 
 it.each<[MetricId, number]>([
   ['wishlist_adds', 50],
@@ -35,6 +41,30 @@ it.each<[MetricId, number]>([
 
   expect(METRICS[metricId].getDay(game, TODAY)).toMatchObject({ value });
 });
+
+it.each(Object.entries(SALES_METRICS))(
+  'reads the same %s from rows as from their totals',
+  (_metricId, metric) => {
+    const fields = {
+      unitsGross: 9,
+      unitsReturned: 2,
+      grossUsd: 100_0000,
+      returnsUsd: 10_0000,
+      taxUsd: 8_0000,
+      netUsd: 82_0000,
+    };
+    const rows = [
+      buildSalesRow(fields),
+      buildSalesRow({ ...fields, category: 'inGame' }),
+      buildSalesRow({ unitsGross: 4, discountPct: 25 }),
+      buildSalesRow({ unitsGross: 7, category: 'activation' }),
+    ];
+
+    expect(sumBy(rows, metric.getRowValue)).toBe(
+      metric.getValue(sumSalesRows(rows)),
+    );
+  },
+);
 
 it('distinguishes a day of zero from a day that is not loaded', () => {
   const game = buildDailyTotals({

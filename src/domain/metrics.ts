@@ -1,18 +1,27 @@
+import sumBy from 'lodash/sumBy';
 import {
+  aggregateRange,
   findLatestCompleteDate,
   getLatestDay,
   type RangeSummary,
   type Report,
   SALES_REPORT,
-  summarizeRange,
   WISHLIST_REPORT,
 } from './reports';
+import {
+  countKeyActivations,
+  countUnitsDiscounted,
+  countUnitsReturned,
+  countUnitsSold,
+} from './salesTotals';
 import type {
   DailyTotals,
   DateRange,
   IsoDate,
   ReportDay,
   ReportKind,
+  SalesRow,
+  SalesTotals,
 } from './types';
 import { calculateWishlistNet } from './wishlistTotals';
 
@@ -30,6 +39,10 @@ export interface Metric {
 
 export interface ReportMetric<Totals> extends Metric {
   getValue(totals: Totals): number;
+}
+
+export interface SalesMetric extends ReportMetric<SalesTotals> {
+  getRowValue(row: SalesRow): number;
 }
 
 function defineMetric<Totals>(
@@ -52,15 +65,21 @@ function defineMetric<Totals>(
     getDay: (game, date) => convertDay(report.getDay(game, date)),
     getLatestDay: (games, today) =>
       convertDay(getLatestDay(report, games, today)),
-    summarizeRange: (games, range) => {
-      const summary = summarizeRange(report, games, range);
-      return {
-        ...summary,
-        totals: summary.totals === null ? null : getValue(summary.totals),
-      };
-    },
+    summarizeRange: (games, range) =>
+      aggregateRange(report, games, range, list => sumBy(list, getValue)),
     findLatestCompleteDate: (games, today) =>
       findLatestCompleteDate(report, games, today),
+  };
+}
+
+function defineSalesMetric(
+  unit: MetricUnit,
+  field: keyof SalesTotals,
+  getRowValue: (row: SalesRow) => number,
+): SalesMetric {
+  return {
+    ...defineMetric(SALES_REPORT, unit, day => day[field]),
+    getRowValue,
   };
 }
 
@@ -77,21 +96,25 @@ export const WISHLIST_METRICS = {
 };
 
 export const SALES_METRICS = {
-  net_usd: defineMetric(SALES_REPORT, 'usd', day => day.netUsd),
-  gross_usd: defineMetric(SALES_REPORT, 'usd', day => day.grossUsd),
-  returns_usd: defineMetric(SALES_REPORT, 'usd', day => day.returnsUsd),
-  tax_usd: defineMetric(SALES_REPORT, 'usd', day => day.taxUsd),
-  units: defineMetric(SALES_REPORT, 'count', day => day.unitsSold),
-  units_returned: defineMetric(SALES_REPORT, 'count', day => day.unitsReturned),
-  units_discounted: defineMetric(
-    SALES_REPORT,
+  net_usd: defineSalesMetric('usd', 'netUsd', row => row.netUsd),
+  gross_usd: defineSalesMetric('usd', 'grossUsd', row => row.grossUsd),
+  returns_usd: defineSalesMetric('usd', 'returnsUsd', row => row.returnsUsd),
+  tax_usd: defineSalesMetric('usd', 'taxUsd', row => row.taxUsd),
+  units: defineSalesMetric('count', 'unitsSold', countUnitsSold),
+  units_returned: defineSalesMetric(
     'count',
-    day => day.unitsDiscounted,
+    'unitsReturned',
+    countUnitsReturned,
   ),
-  key_activations: defineMetric(
-    SALES_REPORT,
+  units_discounted: defineSalesMetric(
     'count',
-    day => day.keyActivations,
+    'unitsDiscounted',
+    countUnitsDiscounted,
+  ),
+  key_activations: defineSalesMetric(
+    'count',
+    'keyActivations',
+    countKeyActivations,
   ),
 };
 

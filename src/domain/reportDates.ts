@@ -1,6 +1,5 @@
-import memoize from 'lodash/memoize';
 import moment from 'moment-timezone';
-import { DAY_MS } from '../config/durations';
+import { DAY_MS, MINUTE_MS } from '../config/durations';
 import { RETENTION_DAY_COUNT } from '../config/limits';
 import type {
   DateRange,
@@ -18,18 +17,42 @@ const TIME_ZONES: Record<ReportKind, string> = {
   sales: 'America/Los_Angeles',
 };
 
-// moment takes about 50 µs per parse without a JIT, and one screen can need
-// thousands of conversions of the same 90 dates, so each result is memoized.
+/** lodash's `memoize` takes five times as long per call without a JIT. */
+function memoize<Input, Output>(
+  convertInput: (input: Input) => Output,
+): (input: Input) => Output {
+  const outputs = new Map<Input, Output>();
+  return input => {
+    let output = outputs.get(input);
+    if (output === undefined) {
+      output = convertInput(input);
+      outputs.set(input, output);
+    }
+    return output;
+  };
+}
+
+// One screen can need thousands of conversions of the same 90 dates. These avoid
+// moment's parser, which takes about 50 µs per date without a JIT.
 const convertToEpochDay = memoize(
-  (date: IsoDate): number => moment.utc(date).valueOf() / DAY_MS,
+  (date: IsoDate): number => Date.parse(`${date}T00:00:00Z`) / DAY_MS,
 );
 const convertToIsoDate = memoize(
   (epochDay: number): IsoDate =>
-    moment.utc(epochDay * DAY_MS).format(ISO_DATE_FORMAT),
+    new Date(epochDay * DAY_MS).toISOString().slice(0, ISO_DATE_FORMAT.length),
 );
-const getPacificStartTime = memoize(
-  (date: IsoDate): Timestamp => moment.tz(date, TIME_ZONES.sales).valueOf(),
+const getGmtEndTime = memoize(
+  (date: IsoDate): Timestamp => (convertToEpochDay(date) + 1) * DAY_MS,
 );
+const getPacificEndTime = memoize((date: IsoDate): Timestamp => {
+  const zone = moment.tz.zone(TIME_ZONES.sales);
+  if (!zone) {
+    throw new Error(`moment-timezone has no data for ${TIME_ZONES.sales}`);
+  }
+  // Zone.parse returns the offset in minutes at a local time given as if in UTC.
+  const gmtEndTime = getGmtEndTime(date);
+  return gmtEndTime + zone.parse(gmtEndTime) * MINUTE_MS;
+});
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return convertToIsoDate(convertToEpochDay(date) + dayCount);
@@ -65,9 +88,7 @@ export function getLocalDate(time: Timestamp): IsoDate {
 }
 
 export function getDayEndTime(date: IsoDate, report: ReportKind): Timestamp {
-  return report === 'sales'
-    ? getPacificStartTime(addDays(date, 1))
-    : (convertToEpochDay(date) + 1) * DAY_MS;
+  return report === 'sales' ? getPacificEndTime(date) : getGmtEndTime(date);
 }
 
 export function getRangeEndingOn(

@@ -24,6 +24,8 @@ export interface Report<Totals> {
   /** False when Valve publishes a day for the whole account at once. */
   isPublishedPerGame: boolean;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<Totals>;
+  /** A day that has stored totals is always reported. */
+  getStoredTotals(game: DailyTotals, date: IsoDate): Totals | null | undefined;
   sumTotals(list: Totals[]): Totals;
 }
 
@@ -31,6 +33,7 @@ export const WISHLIST_REPORT: Report<WishlistTotals> = {
   kind: 'wishlist',
   isPublishedPerGame: true,
   getDay: getWishlistDay,
+  getStoredTotals: (game, date) => game.wishlist.days[date]?.totals,
   sumTotals: sumWishlistTotals,
 };
 
@@ -38,6 +41,7 @@ export const SALES_REPORT: Report<SalesTotals> = {
   kind: 'sales',
   isPublishedPerGame: false,
   getDay: getSalesDay,
+  getStoredTotals: (game, date) => game.sales.days[date]?.totals,
   sumTotals: sumSalesTotals,
 };
 
@@ -49,28 +53,46 @@ export interface RangeSummary<Totals> {
   notLoadedDayCount: number;
 }
 
+/** Passes the totals of every game's reported days in `range` to `sumTotals`. */
+export function aggregateRange<Totals, Sum>(
+  report: Report<Totals>,
+  games: DailyTotals[],
+  range: DateRange,
+  sumTotals: (list: Totals[]) => Sum,
+): RangeSummary<Sum> {
+  const reportedTotals: Totals[] = [];
+  let notLoadedDayCount = 0;
+  for (const date of listDates(range)) {
+    let isLoaded = true;
+    games.forEach(game => {
+      // Most days have stored totals, and reading them costs far less than getDay.
+      const storedTotals = report.getStoredTotals(game, date);
+      if (storedTotals) {
+        reportedTotals.push(storedTotals);
+        return;
+      }
+      const day = report.getDay(game, date);
+      if (day.status === 'reported') {
+        reportedTotals.push(day.value);
+      } else if (day.status === 'notLoaded') {
+        isLoaded = false;
+      }
+    });
+    notLoadedDayCount += isLoaded ? 0 : 1;
+  }
+  return {
+    range,
+    totals: reportedTotals.length > 0 ? sumTotals(reportedTotals) : null,
+    notLoadedDayCount,
+  };
+}
+
 export function summarizeRange<Totals>(
   report: Report<Totals>,
   games: DailyTotals[],
   range: DateRange,
 ): RangeSummary<Totals> {
-  const reportedTotals: Totals[] = [];
-  const notLoadedDates = new Set<IsoDate>();
-  for (const date of listDates(range)) {
-    for (const game of games) {
-      const day = report.getDay(game, date);
-      if (day.status === 'reported') {
-        reportedTotals.push(day.value);
-      } else if (day.status === 'notLoaded') {
-        notLoadedDates.add(date);
-      }
-    }
-  }
-  return {
-    range,
-    totals: reportedTotals.length > 0 ? report.sumTotals(reportedTotals) : null,
-    notLoadedDayCount: notLoadedDates.size,
-  };
+  return aggregateRange(report, games, range, report.sumTotals);
 }
 
 /** One date across `games`. It is not loaded until every game's day is. */

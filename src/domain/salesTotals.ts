@@ -20,20 +20,34 @@ export const ZERO_SALES_TOTALS: SalesTotals = {
 };
 
 /** Revenue counts every category; units count store packages only. */
+export function countUnitsSold(row: SalesRow): number {
+  return row.category === 'package' ? row.unitsGross : 0;
+}
+
+export function countUnitsReturned(row: SalesRow): number {
+  return row.category === 'package' ? row.unitsReturned : 0;
+}
+
+export function countUnitsDiscounted(row: SalesRow): number {
+  return (row.discountPct ?? 0) > 0 ? countUnitsSold(row) : 0;
+}
+
+export function countKeyActivations(row: SalesRow): number {
+  return row.category === 'activation' ? row.unitsGross : 0;
+}
+
 export function calculateRowTotals(row: SalesRow): SalesTotals {
-  const isPackage = row.category === 'package';
-  const unitsSold = isPackage ? row.unitsGross : 0;
-  const discountPct = row.discountPct ?? 0;
+  const unitsDiscounted = countUnitsDiscounted(row);
   return {
     grossUsd: row.grossUsd,
     returnsUsd: row.returnsUsd,
     taxUsd: row.taxUsd,
     netUsd: row.netUsd,
-    unitsSold,
-    unitsReturned: isPackage ? row.unitsReturned : 0,
-    unitsDiscounted: discountPct > 0 ? unitsSold : 0,
-    discountPctSum: unitsSold * discountPct,
-    keyActivations: row.category === 'activation' ? row.unitsGross : 0,
+    unitsSold: countUnitsSold(row),
+    unitsReturned: countUnitsReturned(row),
+    unitsDiscounted,
+    discountPctSum: unitsDiscounted * (row.discountPct ?? 0),
+    keyActivations: countKeyActivations(row),
     tier1NetUsd: row.shareTier === 1 ? row.netUsd : 0,
     tier2NetUsd: row.shareTier === 2 ? row.netUsd : 0,
   };

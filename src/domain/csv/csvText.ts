@@ -21,9 +21,10 @@ export function formatUsdCell(amount: Money): string {
 }
 
 export function serializeRows(rows: CsvRow[]): string {
+  // join returns a flat string; with +, V8 would retain a rope of every cell.
   return rows.length === 0
     ? ''
-    : Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
+    : [Papa.unparse(rows, { newline: LINE_END }), LINE_END].join('');
 }
 
 export function serializeHeader(columns: string[]): string {

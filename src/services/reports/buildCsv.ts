@@ -47,7 +47,12 @@ export interface ExportOptions {
   onProgress?(writtenRowCount: number): void;
 }
 
-type RowWriter = (gameDate: GameDate, rows: CsvRow[]) => void;
+/** Writes one row for each of a day's `records`. */
+type RowWriter = <Item>(
+  gameDate: GameDate,
+  records: Item[],
+  buildCells: (record: Item) => CsvRow,
+) => Promise<void>;
 
 /** Newest date first, like the daily tables, and games in their own order. */
 function listGameDates({ games, range }: ExportRequest): GameDate[] {
@@ -77,7 +82,6 @@ export function countExportRows(
 
 function writeAllRows(
   database: Database,
-  clock: Clock,
   request: ExportRequest,
   writeRows: RowWriter,
 ): Promise<void> {
@@ -89,16 +93,13 @@ function writeAllRows(
     report: Report<Totals>,
     buildCells: (totals: Totals) => CsvRow,
   ): Promise<void> {
-    for (const [index, gameDate] of gameDates.entries()) {
-      if (index % CHUNK_ROW_COUNT === 0) {
-        await clock.waitForDelay(0);
-      }
+    for (const gameDate of gameDates) {
       const day = report.getDay(
         getDailyTotals(data, gameDate.game.appId),
         gameDate.date,
       );
       if (day.status === 'reported') {
-        writeRows(gameDate, [buildCells(day.value)]);
+        await writeRows(gameDate, [day.value], buildCells);
       }
     }
   }
@@ -110,19 +111,13 @@ function writeAllRows(
       return writeDailyRows(SALES_REPORT, buildSalesCells);
     case 'wishlistByCountry':
       return visitWishlistDays(database, gameDates, (day, gameDate) =>
-        writeRows(
-          gameDate,
-          listCountryRows(day).map(row =>
-            buildWishlistCountryCells(row, labels),
-          ),
+        writeRows(gameDate, listCountryRows(day), row =>
+          buildWishlistCountryCells(row, labels),
         ),
       );
     case 'salesInDetail':
       return visitSalesDays(database, gameDates, (rows, gameDate) =>
-        writeRows(
-          gameDate,
-          rows.map(row => buildSalesDetailCells(row, labels)),
-        ),
+        writeRows(gameDate, rows, row => buildSalesDetailCells(row, labels)),
       );
   }
 }
@@ -158,13 +153,20 @@ export async function buildCsv(
     onProgress?.(writtenRowCount);
   }
 
-  await writeAllRows(database, clock, request, ({ game, date }, rows) => {
-    const gameCells = buildGameCells(date, game);
-    rows.forEach(cells => bufferedRows.push(gameCells.concat(cells)));
-    if (bufferedRows.length >= CHUNK_ROW_COUNT) {
-      flushRows();
-    }
-  });
+  await writeAllRows(
+    database,
+    request,
+    async ({ game, date }, records, buildCells) => {
+      const gameCells = buildGameCells(date, game);
+      for (const record of records) {
+        bufferedRows.push(gameCells.concat(buildCells(record)));
+        if (bufferedRows.length === CHUNK_ROW_COUNT) {
+          flushRows();
+          await clock.waitForDelay(0);
+        }
+      }
+    },
+  );
   flushRows();
   return chunks;
 }

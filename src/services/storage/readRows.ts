@@ -30,7 +30,10 @@ export interface GameDate {
   date: IsoDate;
 }
 
-type DayVisitor<Rows> = (rows: Rows, gameDate: GameDate) => void;
+type DayVisitor<Rows> = (
+  rows: Rows,
+  gameDate: GameDate,
+) => void | Promise<void>;
 
 export function countStoredRows(
   data: StoredData,
@@ -117,7 +120,7 @@ async function visitStoredDays<Rows>(
         decodeRows(json, data, gameDate),
       );
       if (rows) {
-        visitDay(rows, gameDate);
+        await visitDay(rows, gameDate);
       } else {
         unreadableDays.push(gameDate);
       }

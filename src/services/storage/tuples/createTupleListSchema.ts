@@ -4,8 +4,14 @@ function isTuple(value: unknown, stringCount: number, length: number): boolean {
   if (!Array.isArray(value) || value.length !== length) {
     return false;
   }
-  for (let index = 0; index < length; index++) {
-    if (typeof value[index] !== (index < stringCount ? 'string' : 'number')) {
+  // Two loops, because comparing typeof with a literal is a single instruction.
+  for (let index = 0; index < stringCount; index++) {
+    if (typeof value[index] !== 'string') {
+      return false;
+    }
+  }
+  for (let index = stringCount; index < length; index++) {
+    if (typeof value[index] !== 'number') {
       return false;
     }
   }
