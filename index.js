@@ -1,0 +1,4 @@
+import { registerApp } from './registerApp';
+import { createPhoneServices } from './src/platform/createPhoneServices';
+
+registerApp(createPhoneServices());
