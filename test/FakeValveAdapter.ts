@@ -4,6 +4,7 @@ import {
   CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import isMatch from 'lodash/isMatch';
 import mapValues from 'lodash/mapValues';
 import type { Clock } from '../src/services/types';
 import { type Fault, FAULT_RESPONSES } from './valve/faults';
@@ -58,6 +59,19 @@ export class FakeValveAdapter {
 
   get partnerRequests(): FakeRequest[] {
     return this.requests.filter(({ origin }) => origin === PARTNER_ORIGIN);
+  }
+
+  listRequests(method: string): FakeRequest[] {
+    return this.requests.filter(request => request.method === method);
+  }
+
+  /** Answers each request that matches `pattern` with `fault`. */
+  setFault(fault: Fault, pattern: Partial<FakeRequest> = {}): void {
+    this.getFault = request => (isMatch(request, pattern) ? fault : undefined);
+  }
+
+  clearFault(): void {
+    this.getFault = () => undefined;
   }
 
   readonly sendRequest: AxiosAdapter = async config => {

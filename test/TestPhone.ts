@@ -8,6 +8,7 @@ import { getDailyTotals, type StoredData } from '../src/domain/storedData';
 import type { CheckRun, IsoDate } from '../src/domain/types';
 import type { Services } from '../src/services/types';
 import { getSharedStore } from '../src/store/createStore';
+import { selectIsChecking } from '../src/store/selectors';
 import { connectApiKey } from '../src/store/thunks/apiKey';
 import { refreshEntitlement } from '../src/store/thunks/billing';
 import { runCheck } from '../src/store/thunks/check';
@@ -24,6 +25,8 @@ export const API_KEY = TEST_ACCOUNTS.solo.apiKey;
 
 /** Saturday noon in Los Angeles, when the GMT and Pacific dates are equal. */
 const START_TIME = '2027-01-09T20:00:00Z';
+
+const POLL_INTERVAL_MS = 100;
 
 export interface ConnectOptions {
   appIds?: number[];
@@ -71,6 +74,20 @@ export class TestPhone {
 
   runCheck(): Promise<CheckRun | null> {
     return this.dispatch(runCheck());
+  }
+
+  /** Waits for a check that a thunk started, without starting or joining one. */
+  async waitUntilCheckFinishes(): Promise<void> {
+    do {
+      await this.clock.waitForDelay(POLL_INTERVAL_MS);
+    } while (selectIsChecking(this.store.getState()));
+  }
+
+  /** The storage keys of report rows, daily totals and store snapshots. */
+  listReportKeys(): string[] {
+    return [...this.storage.values.keys()]
+      .filter(storageKey => storageKey.includes('/'))
+      .sort();
   }
 
   async setPro(isPro: boolean): Promise<void> {
