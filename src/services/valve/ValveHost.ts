@@ -22,7 +22,6 @@ export interface Endpoint<Body> {
 /** One of Valve's hosts. Only the instance given an `apiKey` sends it. */
 export class ValveHost {
   private readonly retryPolicy: HostRetryPolicy;
-  private isClockVerified = false;
 
   constructor(
     private readonly origin: string,
@@ -49,7 +48,7 @@ export class ValveHost {
         );
       }
       const body = parseBody(endpoint, response.data);
-      if (this.apiKey && !this.isClockVerified) {
+      if (this.apiKey) {
         this.verifyClock(response);
       }
       return body;
@@ -86,7 +85,6 @@ export class ValveHost {
         `Clock differs from the Date header by skewMs=${skewMs}`,
       );
     }
-    this.isClockVerified = true;
   }
 }
 

@@ -24,6 +24,7 @@ export async function fetchSales(
   const labels: DimensionLabels = { countries: {}, packages: {} };
   const discounts: DiscountPercentages = new Map();
   const trackedPackageIds = new Set<number | undefined>();
+  const sentPageCursors = new Set<string>();
   let pageCursor = '0';
 
   for (let pageIndex = 0; pageIndex < MAX_SALES_PAGE_COUNT; pageIndex++) {
@@ -57,6 +58,13 @@ export async function fetchSales(
     if (page.max_id === pageCursor) {
       return { rowsByAppId, labels };
     }
+    if (sentPageCursors.has(page.max_id)) {
+      throw new AppError(
+        'malformedResponse',
+        `max_id repeats an earlier page cursor for date=${pacificDate}`,
+      );
+    }
+    sentPageCursors.add(pageCursor);
     pageCursor = page.max_id;
   }
   throw new AppError(

@@ -3,9 +3,10 @@ import { countrySchema, createListSchema, uint64Schema } from './fieldSchemas';
 
 const optionalNumberSchema = z.number().optional();
 const optionalStringSchema = z.string().optional();
+/** A larger amount has no exact `Money` value. */
 const optionalDecimalSchema = z
   .string()
-  .regex(/^-?\d+(\.\d+)?$/)
+  .regex(/^-?\d{1,11}(\.\d+)?$/)
   .optional();
 
 /** A field is absent when it does not apply to the row's category. */
