@@ -3,6 +3,7 @@ import { getLaterDate } from './reportDates';
 import type {
   DailyTotals,
   IsoDate,
+  SalesHistory,
   SalesTotals,
   StoredDay,
   Timestamp,
@@ -78,6 +79,18 @@ export function applySalesDay(
   };
 }
 
+/** Dates without totals become not loaded, and the next check lists every date. */
+function discardWatermark({ days, syncState }: SalesHistory): SalesHistory {
+  return {
+    days,
+    syncState: syncState && {
+      ...syncState,
+      highWatermark: '',
+      changedDatesFetchedAt: 0,
+    },
+  };
+}
+
 export function applyWishlistDay(
   game: DailyTotals,
   gmtDate: IsoDate,
@@ -85,8 +98,9 @@ export function applyWishlistDay(
   firstDate: IsoDate | null,
 ): DailyTotals {
   return {
-    ...game,
     isOutsideAccount: false,
+    // Sales responses omitted the game's rows while the key could not read it.
+    sales: game.isOutsideAccount ? discardWatermark(game.sales) : game.sales,
     wishlist: {
       ...game.wishlist,
       days: { ...game.wishlist.days, [gmtDate]: day },

@@ -76,6 +76,13 @@ export function markKeyRejected(data: StoredData): StoredData {
   });
 }
 
+/** A process exit or a failed write leaves a run with the status `running`. */
+export function failInterruptedRun(run: CheckRun): CheckRun {
+  return run.status === 'running'
+    ? { ...run, status: 'failed', error: 'interrupted' }
+    : run;
+}
+
 export function updateGame(
   data: StoredData,
   appId: number,

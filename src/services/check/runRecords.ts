@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { MAX_CHECK_RUN_COUNT } from '../../config/limits';
 import {
+  failInterruptedRun,
   markKeyRejected,
   type StoredData,
   updateSettings,
@@ -24,7 +25,9 @@ export function createCheckRun(
 }
 
 function upsertRun(data: StoredData, run: CheckRun): StoredData {
-  const otherRuns = data.checkRuns.filter(({ id }) => id !== run.id);
+  const otherRuns = data.checkRuns
+    .filter(({ id }) => id !== run.id)
+    .map(failInterruptedRun);
   return {
     ...data,
     checkRuns: [run, ...otherRuns].slice(0, MAX_CHECK_RUN_COUNT),

@@ -5,8 +5,12 @@ import {
   invalidateSalesDays,
   invalidateWishlistDays,
 } from '../../domain/dailyTotalsUpdates';
-import { EMPTY_STORED_DATA, type StoredData } from '../../domain/storedData';
-import type { CheckRun, DailyTotals, Game } from '../../domain/types';
+import {
+  EMPTY_STORED_DATA,
+  failInterruptedRun,
+  type StoredData,
+} from '../../domain/storedData';
+import type { DailyTotals, Game } from '../../domain/types';
 import type { KeyValueStorage } from '../types';
 import { decodeValue } from './decodeValue';
 import {
@@ -55,12 +59,6 @@ function decodeUserRecords<Item>(
     );
   }
   return records;
-}
-
-function failInterruptedRun(run: CheckRun): CheckRun {
-  return run.status === 'running'
-    ? { ...run, status: 'failed', error: 'interrupted' }
-    : run;
 }
 
 function invalidateAllDays(game: DailyTotals): DailyTotals {
