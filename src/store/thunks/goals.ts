@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import uuid from 'react-native-uuid';
 import type { Goal } from '../../domain/types';
 import type { AppThunk } from '../types';
@@ -28,9 +29,13 @@ export const addGoal =
   };
 
 function applyDraft(goal: Goal, draft: GoalDraft): Goal {
-  // Subtotals of one metric say nothing about another.
-  const prunedSubtotals =
-    draft.metric === goal.metric ? goal.prunedSubtotals : {};
+  // A subtotal cannot be converted to another metric or split at a deadline.
+  const prunedSubtotals = pickBy(
+    goal.prunedSubtotals,
+    ({ throughDate }) =>
+      draft.metric === goal.metric &&
+      (draft.deadline === null || throughDate <= draft.deadline),
+  );
   return { ...goal, ...draft, prunedSubtotals };
 }
 
