@@ -10,8 +10,22 @@ function printMessage(message: string): void {
   process.stderr.write(`${message}\n`);
 }
 
+/** A reader such as `head` closes the pipe before the output ends. */
+function ignoreClosedPipe(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+}
+
 async function main(): Promise<void> {
-  const options = parseOptions(process.argv.slice(2), process.env);
+  process.stdout.on('error', ignoreClosedPipe);
+  process.stderr.on('error', ignoreClosedPipe);
+  const args = process.argv.slice(2);
+  if (args.includes('--help')) {
+    process.stdout.write(`${USAGE}\n`);
+    return;
+  }
+  const options = parseOptions(args, process.env);
   const storage = new FileStorage(options.stateFile);
   // An unwritable path fails here, before any request.
   storage.saveFile();

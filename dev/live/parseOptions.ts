@@ -1,6 +1,7 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import uniq from 'lodash/uniq';
-import { RETENTION_DAY_COUNT } from '../../src/config/limits';
+import { PRO_GAME_LIMIT, RETENTION_DAY_COUNT } from '../../src/config/limits';
 import { parseApiKey } from '../../src/domain/input/parseApiKey';
 import { parseAppId } from '../../src/domain/input/parseAppId';
 import type { ReportKind } from '../../src/domain/types';
@@ -9,8 +10,10 @@ export const USAGE =
   'Usage: STEAM_FINANCIAL_KEY=… npm run -s check:live -- --app-id 440 [--app-id …] ' +
   '--report sales|wishlist [--days 90] [--state-file FILE] [--origin http://127.0.0.1:PORT]';
 
+/** Captures the port. */
 const LOOPBACK_ORIGIN =
-  /^https?:\/\/(127(\.\d{1,3}){3}|localhost|\[::1\])(:\d+)?\/?$/;
+  /^https?:\/\/(?:127(?:\.\d{1,3}){3}|localhost|\[::1\])(?::(\d+))?\/?$/;
+const MAX_PORT = 65_535;
 
 export interface LiveCheckOptions {
   apiKey: string;
@@ -30,7 +33,22 @@ function parseAppIds(inputs: string[] = []): number[] {
       '--app-id is required, and must be an App ID or a Steam link',
     );
   }
-  return uniq(appIds);
+  const uniqueAppIds = uniq(appIds);
+  if (uniqueAppIds.length > PRO_GAME_LIMIT) {
+    throw new Error(`--app-id may name at most ${PRO_GAME_LIMIT} games`);
+  }
+  return uniqueAppIds;
+}
+
+function parseOrigin(input: string): string {
+  const origin = input.trim();
+  const match = LOOPBACK_ORIGIN.exec(origin);
+  if (!match || Number(match[1] ?? 0) > MAX_PORT) {
+    throw new Error(
+      '--origin must be a loopback origin, such as http://127.0.0.1:8080',
+    );
+  }
+  return origin;
 }
 
 export function parseOptions(
@@ -71,17 +89,14 @@ export function parseOptions(
       `--days must be an integer from 1 to ${RETENTION_DAY_COUNT}`,
     );
   }
-  if (values.origin !== undefined && !LOOPBACK_ORIGIN.test(values.origin)) {
-    throw new Error(
-      '--origin must be a loopback origin, such as http://127.0.0.1:8080',
-    );
-  }
+  const { origin, 'state-file': stateFile } = values;
   return {
     apiKey,
     report,
     dayCount,
     appIds: parseAppIds(values['app-id']),
-    stateFile: values['state-file'],
-    origin: values.origin,
+    // npm runs a script in the project root, and INIT_CWD is the caller's directory.
+    stateFile: stateFile && resolve(environment.INIT_CWD ?? '', stateFile),
+    origin: origin === undefined ? undefined : parseOrigin(origin),
   };
 }

@@ -2,7 +2,10 @@ import type { AxiosAdapter } from 'axios';
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import pLimit from 'p-limit';
-import { MAX_CONCURRENT_REQUEST_COUNT } from '../../src/config/limits';
+import {
+  MAX_CONCURRENT_REQUEST_COUNT,
+  PRO_GAME_LIMIT,
+} from '../../src/config/limits';
 import { getErrorCode } from '../../src/domain/AppError';
 import { getRangeEndingOn } from '../../src/domain/reportDates';
 import type { CheckStatus } from '../../src/domain/types';
@@ -19,7 +22,7 @@ import {
 import { connectApiKey, storeApiKey } from '../../src/store/thunks/apiKey';
 import { refreshEntitlement } from '../../src/store/thunks/billing';
 import { runCheck } from '../../src/store/thunks/check';
-import { addGames, lookUpGame } from '../../src/store/thunks/games';
+import { addGames, lookUpGame, removeGame } from '../../src/store/thunks/games';
 import { createCsv } from '../../src/store/thunks/reports';
 import { startApp } from '../../src/store/thunks/startup';
 import type { AppStore } from '../../src/store/types';
@@ -66,6 +69,22 @@ async function lookUpReadableGame(
   }
 }
 
+/** Keeps at most `keptGameCount` of the games that only earlier runs named. */
+async function removeOtherGames(
+  store: AppStore,
+  appIds: number[],
+  keptGameCount: number,
+): Promise<void> {
+  const otherGames = selectGames(store.getState()).filter(
+    game => !appIds.includes(game.appId),
+  );
+  await Promise.all(
+    otherGames
+      .slice(keptGameCount)
+      .map(game => store.dispatch(removeGame(game.appId))),
+  );
+}
+
 async function addMissingGames(
   store: AppStore,
   appIds: number[],
@@ -75,9 +94,14 @@ async function addMissingGames(
     selectGames(store.getState()).map(game => game.appId),
   );
   const queue = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
-  const candidates = await queue
-    .map(missingAppIds, appId => lookUpReadableGame(store, appId))
-    .finally(queue.clearQueue);
+  const candidates: (GameCandidate | null)[] = [];
+  // The first lookup goes alone, because Valve penalizes every 403 of a wrong key.
+  for (const batch of [missingAppIds.slice(0, 1), missingAppIds.slice(1)]) {
+    const batchCandidates = await queue
+      .map(batch, appId => lookUpReadableGame(store, appId))
+      .finally(queue.clearQueue);
+    candidates.push(...batchCandidates);
+  }
   await store.dispatch(addGames(compact(candidates)));
 }
 
@@ -152,6 +176,12 @@ export async function runLiveCheck(
       replacesKey ? connectApiKey(options.apiKey) : storeApiKey(options.apiKey),
     );
     storage.assignKey(options.apiKey);
+    // Another key may be unable to read the games of earlier runs.
+    await removeOtherGames(
+      store,
+      options.appIds,
+      replacesKey ? 0 : PRO_GAME_LIMIT - options.appIds.length,
+    );
     status = await checkGames(store, options, environment);
   } catch (error) {
     printMessage(describeError(error));
