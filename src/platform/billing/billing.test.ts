@@ -129,12 +129,23 @@ describe('purchase', () => {
     });
   });
 
-  it('starts no second subscription while one is active', async () => {
-    setPurchases([PURCHASE]);
+  it.each(['active', 'suspended'] as const)(
+    'starts no second subscription while one is %s',
+    async state => {
+      setPurchases([{ ...PURCHASE, state }]);
 
-    await billing.purchase('yearly');
+      await billing.purchase('yearly');
 
-    expect(nativeBilling.purchaseProduct).not.toHaveBeenCalled();
+      expect(nativeBilling.purchaseProduct).not.toHaveBeenCalled();
+    },
+  );
+
+  it('opens subscription management for a suspended subscription', async () => {
+    setPurchases([{ ...PURCHASE, state: 'suspended' }]);
+
+    await billing.purchase('monthly');
+
+    expect(nativeBilling.openSubscriptionManagement).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -59,16 +59,19 @@ async function fetchPurchases(): Promise<StorePurchase[]> {
 }
 
 async function fetchEntitlement(): Promise<Entitlement> {
-  const purchases = await fetchPurchases();
-  await acknowledgePurchases(purchases);
-  return deriveEntitlement(purchases);
+  return processPurchases(await fetchPurchases());
 }
 
 async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
   // On Google Play the plans are separate products, and it would bill for both.
-  const entitlement = await fetchEntitlement();
+  const existingPurchases = await fetchPurchases();
+  const entitlement = await processPurchases(existingPurchases);
   if (entitlement.isPro) {
     return { outcome: 'granted', entitlement };
+  }
+  if (existingPurchases.some(purchase => purchase.state === 'suspended')) {
+    await NativeBilling.openSubscriptionManagement();
+    return { outcome: 'cancelled' };
   }
 
   const { offerId } = selectPlanOffer(await fetchProducts(), planId);
@@ -90,8 +93,7 @@ async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
 async function completePurchase(
   purchases: StorePurchase[],
 ): Promise<PurchaseResult> {
-  await acknowledgePurchases(purchases);
-  const entitlement = deriveEntitlement(purchases);
+  const entitlement = await processPurchases(purchases);
   if (entitlement.isPro) {
     return { outcome: 'granted', entitlement };
   }
@@ -100,10 +102,13 @@ async function completePurchase(
 }
 
 /**
- * Google Play refunds a purchase that is unacknowledged after three days. A
- * failure does not withhold Pro, and every later query tries again.
+ * Acknowledges `purchases` and returns their entitlement. Google Play refunds a
+ * purchase that is unacknowledged after three days. A failure does not withhold
+ * Pro, and every later query tries again.
  */
-async function acknowledgePurchases(purchases: StorePurchase[]): Promise<void> {
+async function processPurchases(
+  purchases: StorePurchase[],
+): Promise<Entitlement> {
   await Promise.allSettled(
     purchases
       .filter(
@@ -111,4 +116,5 @@ async function acknowledgePurchases(purchases: StorePurchase[]): Promise<void> {
       )
       .map(({ purchaseId }) => NativeBilling.acknowledgePurchase(purchaseId)),
   );
+  return deriveEntitlement(purchases);
 }

@@ -48,7 +48,7 @@ it('keeps Pro during the grace period that follows a trial', () => {
   });
 });
 
-it.each(['pending', 'inactive'] as const)(
+it.each(['pending', 'suspended', 'inactive'] as const)(
   'does not grant Pro for state=%s',
   state => {
     expect(deriveEntitlement([{ ...PURCHASE, state }]).isPro).toBe(false);

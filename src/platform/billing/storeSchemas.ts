@@ -25,8 +25,11 @@ const purchaseSchema = z.object({
   /** The StoreKit transaction ID or the Google Play purchase token. */
   purchaseId: z.string(),
   productId: z.string(),
-  /** `inactive` is expired, refunded, replaced or suspended. */
-  state: z.enum(['active', 'pending', 'inactive']),
+  /**
+   * `suspended` is paused or on account hold in Google Play. `inactive` is
+   * expired, refunded or replaced.
+   */
+  state: z.enum(['active', 'pending', 'suspended', 'inactive']),
   isAcknowledged: z.boolean(),
   // Google Play reports none of these three to the device.
   isTrial: z.boolean().optional(),
