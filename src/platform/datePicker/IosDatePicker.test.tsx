@@ -43,6 +43,17 @@ it('reports the initial date when the selection is unchanged', () => {
   expect(props.onSelect).toHaveBeenCalledWith('2027-01-09');
 });
 
+it.each([
+  [{ minimumDate: '2027-01-12' }, '2027-01-12'],
+  [{ maximumDate: '2027-01-05' }, '2027-01-05'],
+])('clamps the initial date to %j', (bounds, expectedDate) => {
+  render(<IosDatePicker {...props} {...bounds} />);
+
+  pressButton('Done');
+
+  expect(props.onSelect).toHaveBeenCalledWith(expectedDate);
+});
+
 it('reports a dismissal on Cancel', () => {
   pressButton('Cancel');
 

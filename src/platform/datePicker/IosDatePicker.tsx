@@ -1,15 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/Dialog/Dialog';
+import { getEarlierDate, getLaterDate } from '../../domain/reportDates';
 import type { DatePickerProps } from '../../services/types';
+import { SPACING } from '../../styles/measures';
 import { useColors } from '../../styles/theme';
 import { convertFromPickerDate, convertToPickerDates } from './pickerDates';
 
 const styles = StyleSheet.create({
-  // The calendar has a fixed width, and extends into the dialog's padding on a
-  // narrow phone.
-  calendar: { alignSelf: 'center' },
+  // UIDatePicker needs 280 points, so the calendar also uses the dialog's padding.
+  container: { marginHorizontal: -SPACING.xl },
+  // The library overrides `width`, but not `maxWidth`.
+  calendar: { alignSelf: 'center', maxWidth: '100%' },
 });
 
 export function IosDatePicker({
@@ -20,7 +23,11 @@ export function IosDatePicker({
   onDismiss,
 }: DatePickerProps): ReactElement {
   const colors = useColors();
-  const [selectedDate, setSelectedDate] = useState(value);
+  // UIDatePicker clamps its date to the bounds without calling onValueChange.
+  const [selectedDate, setSelectedDate] = useState(() => {
+    const date = getLaterDate(value, minimumDate ?? value);
+    return getEarlierDate(date, maximumDate ?? date);
+  });
 
   return (
     <Dialog
@@ -28,20 +35,22 @@ export function IosDatePicker({
       confirmLabel="Done"
       onConfirm={() => onSelect(selectedDate)}
       onCancel={onDismiss}>
-      <DateTimePicker
-        {...convertToPickerDates({
-          value: selectedDate,
-          minimumDate,
-          maximumDate,
-        })}
-        mode="date"
-        display="inline"
-        accentColor={colors.wishlistSeries}
-        style={styles.calendar}
-        onValueChange={(_event, date) =>
-          setSelectedDate(convertFromPickerDate(date))
-        }
-      />
+      <View style={styles.container}>
+        <DateTimePicker
+          {...convertToPickerDates({
+            value: selectedDate,
+            minimumDate,
+            maximumDate,
+          })}
+          mode="date"
+          display="inline"
+          accentColor={colors.wishlistSeries}
+          style={styles.calendar}
+          onValueChange={(_event, date) =>
+            setSelectedDate(convertFromPickerDate(date))
+          }
+        />
+      </View>
     </Dialog>
   );
 }
