@@ -16,6 +16,16 @@
         <item name="colorAccent">@color/wishlist_series</item>
     </style>
 
+    <style name="WidgetRoot" parent="">
+        <item name="android:background">@drawable/widget_background</item>
+        <item name="android:gravity">center_vertical</item>
+        <item name="android:orientation">vertical</item>
+        <item name="android:paddingBottom">8dp</item>
+        <item name="android:paddingEnd">16dp</item>
+        <item name="android:paddingStart">16dp</item>
+        <item name="android:paddingTop">8dp</item>
+    </style>
+
     <!-- A launcher cannot load an app's fonts, so widgets use the system font. -->
     <style name="WidgetText" parent="">
         <item name="android:ellipsize">end</item>
