@@ -17,15 +17,12 @@ it.each([
   ...listFiles('ios/Launchtally', '.swift'),
   ...listFiles('ios/LaunchtallyWidget', '.swift'),
   ...listFiles(`${LIBRARY_DIRECTORY}/ios`, '.swift'),
-])('%s is valid Swift syntax', filePath => {
-  expect(findErrorLines(parse('swift', readText(filePath)).root())).toEqual([]);
-});
-
-it.each([
   ...listFiles('android/app/src', '.kt'),
   ...listFiles(`${LIBRARY_DIRECTORY}/android/src`, '.kt'),
-])('%s is valid Kotlin syntax', filePath => {
-  expect(findErrorLines(parse('kotlin', readText(filePath)).root())).toEqual(
-    [],
-  );
+])('%s has valid syntax', filePath => {
+  const language = filePath.endsWith('.kt') ? 'kotlin' : 'swift';
+
+  const tree = parse(language, readText(filePath));
+
+  expect(findErrorLines(tree.root())).toEqual([]);
 });
