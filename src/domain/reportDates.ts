@@ -49,9 +49,9 @@ const getPacificEndTime = memoize((date: IsoDate): Timestamp => {
   if (!zone) {
     throw new Error(`moment-timezone has no data for ${TIME_ZONES.sales}`);
   }
-  // Zone.parse returns the offset in minutes at a local time given as if in UTC.
+  // The offset changes only at 2 AM, never between GMT and Pacific midnight.
   const gmtEndTime = getGmtEndTime(date);
-  return gmtEndTime + zone.parse(gmtEndTime) * MINUTE_MS;
+  return gmtEndTime + zone.utcOffset(gmtEndTime) * MINUTE_MS;
 });
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

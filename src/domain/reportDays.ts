@@ -95,12 +95,13 @@ export function getSalesDay(
       isComplete: confirmedAt >= getDayEndTime(date, 'sales'),
     };
   }
-  const startsAfterRequest =
-    getDayEndTime(addDays(date, -1), 'sales') > changedDatesFetchedAt;
-  if (isPending || startsAfterRequest || isOutsideAccount) {
+  if (isPending || isOutsideAccount) {
     return { date, status: 'notLoaded' };
   }
-  return isDayFinalAt(changedDatesFetchedAt, date, 'sales')
-    ? createCompleteDay(date, ZERO_SALES_TOTALS)
-    : { date, status: 'unpublished' };
+  if (isDayFinalAt(changedDatesFetchedAt, date, 'sales')) {
+    return createCompleteDay(date, ZERO_SALES_TOTALS);
+  }
+  const startsAfterRequest =
+    getDayEndTime(addDays(date, -1), 'sales') > changedDatesFetchedAt;
+  return { date, status: startsAfterRequest ? 'notLoaded' : 'unpublished' };
 }
