@@ -58,7 +58,7 @@ module.exports = {
     },
     { files: ['test/**'], env: { jest: true } },
     {
-      files: ['src/**', 'App.tsx', 'index.js'],
+      files: ['src/**', 'App.tsx', 'registerApp.tsx', 'index.js'],
       excludedFiles: testFiles,
       rules: {
         // A logged request or error could contain the API key.
@@ -100,6 +100,7 @@ module.exports = {
       },
     },
     forbidImports('./index.js', ['dev', 'test']),
+    forbidImports('./registerApp.tsx', ['dev', 'test']),
     forbidImports('./App.tsx', ['dev', 'test', 'src/platform']),
     ...layers.map((layer, index) =>
       forbidImports(`src/${layer}/**`, [

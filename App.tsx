@@ -14,10 +14,19 @@ import type { Services } from './src/services/types';
 import { getSharedStore } from './src/store/createStore';
 import { useIsDark } from './src/styles/theme';
 
+/**
+ * An iOS background launch has no window. Without metrics, SafeAreaProvider
+ * renders no children, and the background task would not be registered.
+ */
+const EMPTY_METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? EMPTY_METRICS}>
         <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
           <Provider store={getSharedStore(services)}>

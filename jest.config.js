@@ -33,6 +33,7 @@ module.exports = {
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: {
+    '\\.mjs$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

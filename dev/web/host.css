@@ -27,7 +27,8 @@ html {
 #root {
   display: flex;
   flex-direction: column;
-  overflow: hidden;
+  /* Unlike `hidden`, this does not scroll to a focused input in a closed sheet. */
+  overflow: clip;
 }
 
 /* A phone shows no scrollbar, and the app draws its own focus border. */
@@ -42,4 +43,23 @@ textarea {
 /* react-native-safe-area-context reads the insets from this element's padding. */
 .insets [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
+}
+
+/* react-native-web draws a small Material switch; this gives it a phone's shape. */
+div:has(> [role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(> [role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 15px !important;
+}
+div:has(+ [role='switch']) {
+  width: 26px !important;
+  height: 26px !important;
+  margin: 2px !important;
+  background: #fff !important;
+}
+div:has(+ [role='switch']:checked) {
+  margin-left: -28px !important;
 }

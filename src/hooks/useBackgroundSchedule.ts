@@ -13,13 +13,27 @@ export function useBackgroundSchedule(): void {
   const wasNeeded = useRef(false);
 
   useEffect(() => {
-    if (isNeeded) {
-      services.scheduler
-        .start(() => runBackgroundTask(services))
-        .catch(showError);
-    } else if (wasNeeded.current) {
+    if (wasNeeded.current && !isNeeded) {
       services.scheduler.stop().catch(showError);
     }
     wasNeeded.current = isNeeded;
+  }, [isNeeded, services, showError]);
+
+  useEffect(() => {
+    if (!isNeeded) {
+      return;
+    }
+    const { scheduler, lifecycle } = services;
+    let isScheduled = false;
+
+    // iOS schedules nothing while restricted, so each return to the app tries again.
+    async function scheduleChecks(): Promise<void> {
+      if (!isScheduled) {
+        await scheduler.start(() => runBackgroundTask(services));
+        isScheduled = !(await scheduler.isRestricted());
+      }
+    }
+    scheduleChecks().catch(showError);
+    return lifecycle.onForeground(() => scheduleChecks().catch(showError));
   }, [isNeeded, services, showError]);
 }

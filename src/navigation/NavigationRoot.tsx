@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   CommonActions,
   DefaultTheme,
@@ -7,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
+import { SheetHost } from '../components/Sheet/SheetHost';
 import { Toast } from '../components/Toast/Toast';
 import type { Destination } from '../hooks/useAppNavigation';
 import { useClockUpdates } from '../hooks/useClockUpdates';
@@ -58,9 +58,9 @@ export function NavigationRoot({
       ref={navigationRef}
       theme={useNavigationTheme()}
       onReady={() => setIsReady(true)}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <StackNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <Toast />
     </NavigationContainer>
   );

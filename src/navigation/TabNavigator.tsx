@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/AppText/AppText';
 import { Icon, type IconName } from '../components/Icon/Icon';
 import type { TabParams } from '../hooks/useAppNavigation';
 import { CompareScreen } from '../screens/Compare/CompareScreen';
@@ -13,6 +12,7 @@ import { EventsScreen } from '../screens/Events/EventsScreen';
 import { GoalsScreen } from '../screens/Goals/GoalsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TAB_BAR_HEIGHT } from '../styles/measures';
+import { useColors } from '../styles/theme';
 import { styles } from './styles';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -22,19 +22,11 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} size={19} color={focused ? 'text' : 'outline'} />
     ),
-    tabBarLabel: ({ focused, children }) => (
-      <AppText
-        variant={focused ? 'captionStrong' : 'caption'}
-        color={focused ? 'text' : 'textSecondary'}
-        allowFontScaling={false}
-        style={styles.tabLabel}>
-        {children}
-      </AppText>
-    ),
   };
 }
 
 export function TabNavigator(): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -42,7 +34,11 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         // A check changes the store thousands of times; hidden tabs skip those renders.
         freezeOnBlur: true,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.tabLabel,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}>
       <Tab.Screen

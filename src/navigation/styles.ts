@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../styles/measures';
+import { FONT_FAMILIES } from '../styles/typography';
 
 export const styles = StyleSheet.create({
   // The margin lets "Dashboard" use the tab's padding at 320 points wide.
-  tabLabel: { fontSize: 11, marginHorizontal: -SPACING.xs },
+  tabLabel: {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontWeight: 'normal',
+    fontSize: 11,
+    marginHorizontal: -SPACING.xs,
+  },
 });

@@ -67,6 +67,17 @@ export const DARK_COLORS: Colors = {
 export const LIGHT_GRADIENT = ['#D1CCFF', '#8CE6F3', '#7AF0C4', '#C7FB33'];
 export const DARK_GRADIENT = ['#39326E', '#1C4C63', '#17594A', '#3C5A1B'];
 
+/** Backgrounds for the white initials of a game without artwork. */
+export const TILE_GRADIENTS = [
+  ['#39326E', '#6F66D6'],
+  ['#1C4C63', '#1C7C9C'],
+  ['#17594A', '#0C8554'],
+  ['#6B2545', '#C2455F'],
+  ['#6B3A12', '#AD6518'],
+  ['#23306E', '#3F68CF'],
+  ['#4A2468', '#9A4CB8'],
+];
+
 /** Each pair has a contrast of at least 4.5:1, except `accent`, which is for icons. */
 export const TONES = {
   neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },

@@ -24,16 +24,17 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const textStyle = TEXT_STYLES[variant];
+  // With a fixed lineHeight, iOS can shrink fitted text to its minimum size.
+  const { lineHeight, ...font } = TEXT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
-        MAX_SCALED_FONT_SIZE / textStyle.fontSize,
+        MAX_SCALED_FONT_SIZE / font.fontSize,
       )}
       style={[
         styles.text,
-        textStyle,
+        props.adjustsFontSizeToFit ? font : { ...font, lineHeight },
         { color: colors[color], textAlign: align },
         style,
       ]}

@@ -1,6 +1,6 @@
 import { RADII, SPACING } from '../../styles/measures';
 import { createThemedStyles } from '../../styles/theme';
-import { CHART_HEIGHT, MARKER_RADIUS, PLOT_TOP } from './chartLayout';
+import { CHART_HEIGHT, MARKER_RADIUS } from './chartLayout';
 
 export const useStyles = createThemedStyles(colors => ({
   chart: { height: CHART_HEIGHT },
@@ -18,7 +18,7 @@ export const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: CHART_HEIGHT - PLOT_TOP + SPACING.xs,
+    top: -SPACING.xs,
     flexDirection: 'row',
   },
   tooltip: {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText/AppText';
 
 export function ErrorText({
@@ -6,8 +7,9 @@ export function ErrorText({
 }: {
   message?: string | null;
 }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
-    <AppText role="alert" aria-live="polite" color="negative">
+    <AppText role="alert" color="negative">
       {message}
     </AppText>
   ) : null;

@@ -4,6 +4,7 @@ import type { Game, StoreListing } from '../../domain/types';
 import { usePreviewMode } from '../../hooks/usePreviewMode';
 import { useAppSelector } from '../../store/hooks';
 import { selectStoreSnapshot } from '../../store/selectors';
+import { TILE_GRADIENTS } from '../../styles/colors';
 import { AppText } from '../AppText/AppText';
 import { GradientFill } from '../GradientFill/GradientFill';
 import { SampleArtwork } from './SampleArtwork';
@@ -46,8 +47,13 @@ export function GameArtwork({
         <SampleArtwork appId={game.appId} />
       ) : (
         <>
-          <GradientFill />
-          <AppText variant="item" allowFontScaling={false}>
+          <GradientFill
+            colors={TILE_GRADIENTS[game.appId % TILE_GRADIENTS.length]}
+          />
+          <AppText
+            variant="item"
+            allowFontScaling={false}
+            style={styles.initials}>
             {getInitials(game.name)}
           </AppText>
           {imageUrl ? (

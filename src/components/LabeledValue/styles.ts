@@ -2,5 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   row: { rowGap: 2 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would ignore the flexBasis that makes the value wrap.
+  label: { flexGrow: 1 },
 });

@@ -23,10 +23,11 @@ export function Column({
   style,
   ...props
 }: LayoutProps): ReactElement {
+  const gapSize = gap && SPACING[gap];
   return (
     <View
       style={[
-        { gap: gap && SPACING[gap], alignItems: align },
+        { rowGap: gapSize, columnGap: gapSize, alignItems: align },
         grow && styles.grow,
         style,
       ]}

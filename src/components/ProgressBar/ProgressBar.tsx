@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import type { ColorName } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
+import { BAR_HEIGHT, styles } from './styles';
 
 interface ProgressBarProps {
   /** From 0 to 1; a value outside that range is clamped. */
@@ -34,12 +35,20 @@ export function ProgressBar({
         progress={progress}
         animated={false}
         width={null}
-        height={8}
-        borderRadius={4}
+        height={BAR_HEIGHT}
+        borderRadius={BAR_HEIGHT / 2}
         borderWidth={0}
         color={colors[color]}
-        unfilledColor={colors[trackColor]}
-      />
+        unfilledColor={colors[trackColor]}>
+        {progress > 0 && (
+          <View
+            style={[
+              styles.roundedEnd,
+              { left: `${progress * 100}%`, backgroundColor: colors[color] },
+            ]}
+          />
+        )}
+      </Bar>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useColors } from '../../styles/theme';
 import { AppText, Caption } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconBadge } from '../IconBadge/IconBadge';
+import { LabeledValue } from '../LabeledValue/LabeledValue';
 import { Column, Row } from '../Layout/Layout';
 import { Touchable } from '../Touchable/Touchable';
 import { styles } from './styles';
@@ -27,19 +28,21 @@ function RowContent({
     <Row gap="md" style={styles.row}>
       <IconBadge icon={icon} tone={isDestructive ? 'negative' : 'plain'} />
       <Column grow>
-        <Row wrap justify="space-between" style={styles.labels}>
+        <LabeledValue
+          value={
+            typeof value === 'string' ? (
+              <AppText color="textSecondary">{value}</AppText>
+            ) : (
+              value
+            )
+          }>
           <AppText
             variant="bodyLarge"
             color={isDestructive ? 'negative' : 'text'}>
             {label}
           </AppText>
-          {typeof value === 'string' ? (
-            <AppText color="textSecondary">{value}</AppText>
-          ) : (
-            value
-          )}
-        </Row>
-        {description !== undefined && <Caption>{description}</Caption>}
+          {description !== undefined && <Caption>{description}</Caption>}
+        </LabeledValue>{' '}
       </Column>
       {children}
     </Row>

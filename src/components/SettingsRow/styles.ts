@@ -3,5 +3,4 @@ import { SPACING } from '../../styles/measures';
 
 export const styles = StyleSheet.create({
   row: { minHeight: 54, paddingVertical: SPACING.md },
-  labels: { rowGap: 2 },
 });

@@ -15,9 +15,12 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SPACING } from '../../styles/measures';
 import { AppText } from '../AppText/AppText';
 import { Row } from '../Layout/Layout';
+import { SheetCountContext } from './SheetHost';
 import {
   SheetBackdrop,
   SheetBackground,
@@ -45,6 +48,8 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  const changeSheetCount = useRequiredContext(SheetCountContext);
   const sheetRef = useRef<BottomSheetModal>(null);
   // Held in a ref, because a new backdropComponent would remount the backdrop.
   const closeHandlerRef = useRef(onClose);
@@ -65,18 +70,28 @@ export function Sheet({
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
     sheet?.present();
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', requestClose)
-        : null;
+    changeSheetCount(1);
     return () => {
       // onDismiss follows the closing animation, when the owner may show another sheet.
       closeHandlerRef.current = noop;
-      backSubscription?.remove();
       Keyboard.dismiss();
       sheet?.dismiss();
+      changeSheetCount(-1);
     };
+  }, [changeSheetCount]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', requestClose)
+        .remove;
+    }
   }, [requestClose]);
+
+  // A press on an alert or a widget can open another screen under the sheet.
+  useEffect(
+    () => navigation.addListener('blur', requestClose),
+    [navigation, requestClose],
+  );
 
   return (
     <BottomSheetModal

@@ -21,8 +21,11 @@ export function Sparkline({
   width,
   height,
   color = 'wishlistSeries',
-}: SparklineProps): ReactElement {
+}: SparklineProps): ReactElement | null {
   const colors = useColors();
+  if (barHeights.every(fraction => fraction === 0)) {
+    return null;
+  }
   const step = width / (barHeights.length - 1 + BAR_WIDTH_FRACTION);
   return (
     <View aria-hidden>

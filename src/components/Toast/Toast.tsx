@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { hideToast, type ToastMessage } from '../../store/slices/toastSlice';
 import { SPACING, TAB_BAR_HEIGHT, TRANSITION_MS } from '../../styles/measures';
@@ -20,6 +21,7 @@ function ToastBody({ message }: { message: ToastMessage }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  useAnnouncement(message.text);
   const visibility = useSharedValue(0);
   const entry = useAnimatedStyle(
     () => ({
@@ -31,7 +33,7 @@ function ToastBody({ message }: { message: ToastMessage }): ReactElement {
 
   useEffect(() => {
     visibility.set(withTiming(1, { duration: TRANSITION_MS }));
-    AccessibilityInfo.announceForAccessibility(message.text);
+
     const timer = setTimeout(
       () => dispatch(hideToast()),
       message.isError ? ERROR_DURATION_MS : MESSAGE_DURATION_MS,
@@ -43,16 +45,18 @@ function ToastBody({ message }: { message: ToastMessage }): ReactElement {
     <Animated.View
       role="status"
       style={[
-        styles.toast,
+        styles.position,
         { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.xl },
         entry,
       ]}>
-      <Icon
-        name={message.isError ? 'circle-exclamation' : 'circle-check'}
-        size={16}
-        color="onPrimary"
-      />
-      <AppText color="onPrimary">{message.text}</AppText>
+      <View style={styles.toast}>
+        <Icon
+          name={message.isError ? 'circle-exclamation' : 'circle-check'}
+          size={16}
+          color="onPrimary"
+        />
+        <AppText color="onPrimary">{message.text}</AppText>
+      </View>{' '}
     </Animated.View>
   );
 }

@@ -2,11 +2,15 @@ import { RADII, SCREEN_MARGIN, SPACING } from '../../styles/measures';
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(colors => ({
-  toast: {
+  position: {
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     pointerEvents: 'none',
+    alignItems: 'center',
+  },
+  toast: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

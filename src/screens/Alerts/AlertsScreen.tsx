@@ -9,9 +9,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectGames } from '../../store/selectors';
 import { SystemRows } from './SystemRows';
 import { ThresholdRow } from './ThresholdRow';
+import { useSystemStatus } from './useSystemStatus';
 
 export function AlertsScreen(): ReactElement {
   const games = useAppSelector(selectGames);
+  const systemStatus = useSystemStatus();
   return (
     <StackScreen title="Alerts">
       <ScreenList
@@ -19,13 +21,16 @@ export function AlertsScreen(): ReactElement {
         keyExtractor={game => String(game.appId)}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0} isLast={index === games.length - 1}>
-            <ThresholdRow game={item} />
+            <ThresholdRow
+              game={item}
+              onAlertEnabled={systemStatus.requestPermission}
+            />
           </ListCell>
         )}
         header={
           <>
             <StatusBanner />
-            <SystemRows />
+            <SystemRows {...systemStatus} />
             <SectionTitle
               title="Wishlist alerts"
               note="one per game per GMT day"

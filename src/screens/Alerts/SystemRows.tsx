@@ -11,11 +11,8 @@ import { useServices } from '../../hooks/useServices';
 import type { NotificationPermission } from '../../services/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
-import {
-  requestNotificationPermission,
-  setBackgroundEnabled,
-} from '../../store/thunks/alerts';
-import { useSystemStatus } from './useSystemStatus';
+import { setBackgroundEnabled } from '../../store/thunks/alerts';
+import type { SystemStatus } from './useSystemStatus';
 
 const PERMISSION_BADGES: Record<NotificationPermission, BadgeProps> = {
   granted: { label: 'Allowed', tone: 'positive' },
@@ -24,22 +21,20 @@ const PERMISSION_BADGES: Record<NotificationPermission, BadgeProps> = {
 };
 
 /** The background switch and the notification permission. */
-export function SystemRows(): ReactElement {
+export function SystemRows({
+  permission,
+  isBackgroundRestricted,
+  requestPermission,
+}: SystemStatus): ReactElement {
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const { links } = useServices();
   const { backgroundEnabled, keyPresent, isKeyRejected } =
     useAppSelector(selectSettings);
-  const { value: status, reloadValue: reloadStatus } = useSystemStatus();
-  const permission = status?.permission;
   const settingsAction = {
     label: 'Open settings',
     onPress: () => links.openAppSettings().catch(showError),
   };
-
-  function requestPermission(): void {
-    dispatch(requestNotificationPermission()).then(reloadStatus, showError);
-  }
 
   return (
     <>
@@ -76,7 +71,7 @@ export function SystemRows(): ReactElement {
           action={settingsAction}
         />
       )}
-      {status?.isBackgroundRestricted && (
+      {isBackgroundRestricted && (
         <Banner
           icon="battery-quarter"
           tone="warning"

@@ -20,7 +20,15 @@ function parseThreshold(text: string): FieldResult<number | null> {
     : describeAmountProblem(parsePositiveAmount(text, 'count'));
 }
 
-export function ThresholdRow({ game }: { game: Game }): ReactElement {
+interface ThresholdRowProps {
+  game: Game;
+  onAlertEnabled(): void;
+}
+
+export function ThresholdRow({
+  game,
+  onAlertEnabled,
+}: ThresholdRowProps): ReactElement {
   const { appId, name, alertThreshold } = game;
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectReportDates).wishlist;
@@ -38,8 +46,17 @@ export function ThresholdRow({ game }: { game: Game }): ReactElement {
           Math.round(baselineMedian),
           'add',
         )}`;
+
+  async function saveThreshold(threshold: number | null): Promise<void> {
+    await dispatch(setAlertThreshold(appId, threshold));
+    if (threshold !== null) {
+      onAlertEnabled();
+    }
+  }
+
   return (
     <>
+      {' '}
       <SettingsRow
         icon={alertThreshold === null ? 'bell-slash' : 'bell'}
         label={name}
@@ -60,7 +77,7 @@ export function ThresholdRow({ game }: { game: Game }): ReactElement {
           inputMode="numeric"
           initialText={String(alertThreshold ?? '')}
           parseText={parseThreshold}
-          saveValue={threshold => dispatch(setAlertThreshold(appId, threshold))}
+          saveValue={saveThreshold}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -1,17 +1,25 @@
 import { useCallback, useEffect } from 'react';
-import { type AsyncValue, useAsyncValue } from '../../hooks/useAsyncValue';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import type { NotificationPermission } from '../../services/types';
+import { useAppDispatch } from '../../store/hooks';
+import { requestNotificationPermission } from '../../store/thunks/alerts';
 
-interface SystemStatus {
-  permission: NotificationPermission;
-  isBackgroundRestricted: boolean;
+export interface SystemStatus {
+  /** Undefined until the system has answered. */
+  permission?: NotificationPermission;
+  isBackgroundRestricted?: boolean;
+  /** Shows the system's prompt, if the user has not answered it yet. */
+  requestPermission(): void;
 }
 
 /** Read again when the user returns from the system's settings. */
-export function useSystemStatus(): AsyncValue<SystemStatus> {
+export function useSystemStatus(): SystemStatus {
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
   const { push, scheduler, lifecycle } = useServices();
-  const status = useAsyncValue(
+  const { value, reloadValue } = useAsyncValue(
     useCallback(
       async () => ({
         permission: await push.getPermission(),
@@ -21,8 +29,15 @@ export function useSystemStatus(): AsyncValue<SystemStatus> {
     ),
   );
   useEffect(
-    () => lifecycle.onForeground(status.reloadValue),
-    [lifecycle, status.reloadValue],
+    () => lifecycle.onForeground(reloadValue),
+    [lifecycle, reloadValue],
   );
-  return status;
+
+  function requestPermission(): void {
+    if (value?.permission === 'undetermined') {
+      dispatch(requestNotificationPermission()).then(reloadValue, showError);
+    }
+  }
+
+  return { ...value, requestPermission };
 }

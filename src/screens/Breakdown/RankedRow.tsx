@@ -8,11 +8,8 @@ import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import type { BreakdownRow, Grouping } from '../../domain/breakdown';
 import { OTHER_LABEL } from '../../domain/dimensionLabels';
 import { METRICS } from '../../domain/metrics';
-import {
-  formatMetric,
-  formatPercent,
-  NO_VALUE,
-} from '../../utils/formatNumbers';
+import { formatExactMetric } from '../../utils/formatExactMetric';
+import { formatPercent, NO_VALUE } from '../../utils/formatNumbers';
 import { useStyles } from './styles';
 
 interface RankedRowProps {
@@ -32,7 +29,7 @@ export function RankedRow({
   const seriesColor =
     grouping.report === 'sales' ? 'netSeries' : 'wishlistSeries';
   return (
-    <Row accessible gap="md" style={styles.row}>
+    <Row accessible testID="breakdown-row" gap="md" style={styles.row}>
       {grouping.dimension === 'country' && (
         <View aria-hidden style={styles.countryCode}>
           {id === OTHER_LABEL ? (
@@ -49,7 +46,7 @@ export function RankedRow({
           value={
             <Row gap="xs" align="baseline">
               <AppText variant="bodyStrong">
-                {formatMetric(value, METRICS[grouping.metricId].unit)}
+                {formatExactMetric(value, METRICS[grouping.metricId].unit)}
               </AppText>
               <Caption align="right" style={styles.share}>
                 {sharePct === null ? NO_VALUE : formatPercent(sharePct)}

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { ErrorCode } from '../../domain/AppError';
 import type { BreakdownRow } from '../../domain/breakdown';
+import { listDates } from '../../domain/reportDates';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import type { BreakdownRequest } from '../../services/reports/buildBreakdown';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -14,22 +15,25 @@ interface Breakdown {
   reloadRows(): void;
 }
 
-/** Reads the rows again whenever a check stores a day of this report. */
+/** Reads the rows again whenever a check stores a day of the range. */
 export function useBreakdown(request: BreakdownRequest): Breakdown {
   const dispatch = useAppDispatch();
-  const storedDays = useAppSelector(
-    state =>
-      selectDailyTotals(state, request.game.appId)[request.grouping.report]
-        .days,
-  );
+  const fetchTimes = useAppSelector(state => {
+    const { days } = selectDailyTotals(state, request.game.appId)[
+      request.grouping.report
+    ];
+    return listDates(request.range)
+      .map(date => days[date]?.fetchedAt)
+      .join();
+  });
   const { value, errorCode, reloadValue } = useAsyncValue(
     useCallback(
       async () => ({
         request,
-        storedDays,
+        fetchTimes,
         rows: await dispatch(loadBreakdown(request)),
       }),
-      [dispatch, request, storedDays],
+      [dispatch, request, fetchTimes],
     ),
   );
   return {

@@ -45,7 +45,10 @@ export function ComparisonRow<Totals>({
 
   return (
     <Explainable explanation={explanation}>
-      <View accessible testID={`comparison-${label}`} style={styles.row}>
+      <View
+        accessible={!explanation}
+        testID={`comparison-${label}`}
+        style={styles.row}>
         <LabeledValue
           value={
             <Row wrap justify="flex-end" style={styles.values}>

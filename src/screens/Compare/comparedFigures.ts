@@ -9,11 +9,8 @@ import { calculateRefundRate, estimatePayout } from '../../domain/salesTotals';
 import type { SalesTotals, WishlistTotals } from '../../domain/types';
 import { describeRefundCounts } from '../../utils/describeRefundCounts';
 import { type Explanation, EXPLANATIONS } from '../../utils/explanations';
-import {
-  formatMetric,
-  formatPercent,
-  formatTenths,
-} from '../../utils/formatNumbers';
+import { formatExactMetric } from '../../utils/formatExactMetric';
+import { formatPercent, formatTenths } from '../../utils/formatNumbers';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 
 export interface ComparedFigure<Totals> {
@@ -31,7 +28,7 @@ function createFigure<Totals>(
   { unit, getValue }: Pick<ReportMetric<Totals>, 'unit' | 'getValue'>,
   polarity: Polarity = 'higherIsBetter',
 ): ComparedFigure<Totals> {
-  const formatValue = (value: number): string => formatMetric(value, unit);
+  const formatValue = (value: number): string => formatExactMetric(value, unit);
   return {
     label,
     polarity,

@@ -119,8 +119,8 @@ export function DashboardScreen(): ReactElement {
         ListFooterComponent={
           hasGames ? (
             <Caption align="center" style={styles.inset}>
-              Net sales are before Valve’s share. Wishlists use GMT days; sales
-              use PT days.
+              Net sales are before Valve’s share.{'\n'}Wishlists use GMT days;
+              sales use PT days.
             </Caption>
           ) : null
         }

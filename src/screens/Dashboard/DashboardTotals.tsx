@@ -14,6 +14,7 @@ import { Shimmer } from '../../components/Shimmer/Shimmer';
 import { hasRevenue, type LeadMetricId } from '../../domain/dashboard';
 import { METRICS, type MetricUnit } from '../../domain/metrics';
 import { summarizeMonthToDate } from '../../domain/monthToDate';
+import type { NoSalesReason } from '../../domain/noSalesReason';
 import { estimatePayout } from '../../domain/salesTotals';
 import type { ReportDates, ReportDay, ReportKind } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
@@ -21,12 +22,12 @@ import {
   selectCountedTotals,
   selectIsChecking,
   selectReportDates,
-  selectSettings,
 } from '../../store/selectors';
 import {
   type MetricFigures,
   selectDashboardFigures,
 } from '../../store/selectors/dashboard';
+import { selectSharedNoSalesReason } from '../../store/selectors/noSalesReason';
 import type { Tone } from '../../styles/colors';
 import { estimateTextWidth } from '../../styles/typography';
 import {
@@ -42,6 +43,12 @@ import { METRIC_LABELS } from '../../utils/metricLabels';
 const CARD_STYLES: Record<LeadMetricId, { icon: IconName; tone: Tone }> = {
   wishlist_adds: { icon: 'heart', tone: 'accent' },
   net_usd: { icon: 'dollar-sign', tone: 'positive' },
+};
+
+const NO_SALES_CAPTIONS: Record<NoSalesReason, string> = {
+  unreleased: 'Not on sale yet',
+  dlc: 'Reported under the base game',
+  noSalesAccess: 'This key returns no sales',
 };
 
 function formatLatestDay(
@@ -136,7 +143,7 @@ function MonthPayout(): ReactElement | null {
 
 export function DashboardTotals(): ReactElement {
   const { metrics } = useAppSelector(selectDashboardFigures);
-  const { hasSalesAccess } = useAppSelector(selectSettings);
+  const noSalesReason = useAppSelector(selectSharedNoSalesReason);
   return (
     <>
       <Pair
@@ -145,12 +152,12 @@ export function DashboardTotals(): ReactElement {
           'section',
         )}>
         <TotalCard metricId="wishlist_adds" figures={metrics.wishlist_adds} />
-        {hasSalesAccess || metrics.net_usd.week.totals !== null ? (
+        {noSalesReason === null ? (
           <TotalCard metricId="net_usd" figures={metrics.net_usd} />
         ) : (
           <MetricCard {...CARD_STYLES.net_usd} title={METRIC_LABELS.net_usd}>
             <AppText variant="section">{NO_VALUE}</AppText>
-            <Caption>This key returns no sales</Caption>
+            <Caption>{NO_SALES_CAPTIONS[noSalesReason]}</Caption>
           </MetricCard>
         )}
       </Pair>

@@ -77,11 +77,7 @@ export const GameCard = memo(function GameCardContent({
             />
           </Row>
         ) : (
-          <GameCardFigures
-            totals={totals}
-            snapshot={snapshot}
-            isReadOnly={isReadOnly}
-          />
+          <GameCardFigures appId={appId} isReadOnly={isReadOnly} />
         )}
       </Card>
     </Touchable>

@@ -5,15 +5,15 @@ import { Figure, getSignColor } from '../../components/Figure/Figure';
 import { Row } from '../../components/Layout/Layout';
 import { summarizeLastWeek } from '../../domain/dashboard';
 import { METRICS } from '../../domain/metrics';
-import { findNoSalesReason } from '../../domain/noSalesReason';
-import type { DailyTotals, StoreSnapshot } from '../../domain/types';
 import { calculateWishlistBalance } from '../../domain/wishlistBalance';
 import { useAppSelector } from '../../store/hooks';
 import {
+  selectDailyTotals,
   selectIsChecking,
   selectReportDates,
-  selectSettings,
+  selectStoreSnapshot,
 } from '../../store/selectors';
+import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import {
   addPlusSign,
@@ -38,23 +38,22 @@ function CardFigure({ label, ...figureProps }: CardFigureProps): ReactElement {
 }
 
 interface GameCardFiguresProps {
-  totals: DailyTotals;
-  snapshot: StoreSnapshot;
+  appId: number;
   isReadOnly: boolean;
 }
 
 export function GameCardFigures({
-  totals,
-  snapshot,
+  appId,
   isReadOnly,
 }: GameCardFiguresProps): ReactElement {
   const today = useAppSelector(selectReportDates);
-  const hasSalesAccess = useAppSelector(
-    state => selectSettings(state).hasSalesAccess,
-  );
+  const totals = useAppSelector(state => selectDailyTotals(state, appId));
+  const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
   const wishlistWeek = summarizeLastWeek(METRICS.wishlist_net, [totals], today);
   const salesWeek = summarizeLastWeek(METRICS.net_usd, [totals], today);
-  const noSalesReason = findNoSalesReason(totals, snapshot, hasSalesAccess);
+  const noSalesReason = useAppSelector(state =>
+    selectNoSalesReason(state, appId),
+  );
   const balance =
     noSalesReason === 'unreleased'
       ? calculateWishlistBalance(totals, today.wishlist)

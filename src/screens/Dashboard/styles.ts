@@ -32,7 +32,7 @@ export const useStyles = createThemedStyles(colors => ({
     marginVertical: -6,
     justifyContent: 'center',
   },
-  cardFigure: { flexGrow: 1, minWidth: '30%' },
+  cardFigure: { minWidth: '31%' },
   searchField: {
     flexGrow: 1,
     flexBasis: 150,

@@ -28,7 +28,7 @@ const BENEFITS: InfoRowProps[] = [
   {
     icon: 'calendar-day',
     title: 'Plan ahead',
-    text: 'Keep every game’s upcoming dates in one list.',
+    text: 'Count down to each game’s next dates.',
   },
 ];
 

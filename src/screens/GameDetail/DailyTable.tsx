@@ -91,6 +91,7 @@ export function TableRow<Totals>({
         ))}
       </View>
       <View style={styles.tableDetails}>
+        {isToday && <Caption style={styles.todayNote}>so far</Caption>}
         {secondLine.map(column => (
           <Caption key={column.title}>{describeCell(column)}</Caption>
         ))}

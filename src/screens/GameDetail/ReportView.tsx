@@ -112,7 +112,6 @@ export function ReportView<Totals>({
           />
           <SectionTitle
             title={formatDateRange(range)}
-            note="today so far"
             accessory={
               <PillButton
                 icon="chart-pie"

@@ -3,10 +3,7 @@ import { Banner } from '../../components/Banner/Banner';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import type { IconName } from '../../components/Icon/Icon';
 import { ScreenScroll } from '../../components/Screen/Screen';
-import {
-  findNoSalesReason,
-  type NoSalesReason,
-} from '../../domain/noSalesReason';
+import type { NoSalesReason } from '../../domain/noSalesReason';
 import { SALES_REPORT } from '../../domain/reports';
 import type { SalesTotals } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +12,7 @@ import {
   selectSettings,
   selectStoreSnapshot,
 } from '../../store/selectors';
+import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatCount, formatUsd } from '../../utils/formatNumbers';
 import type { ReportSegmentProps } from './ChartCard';
@@ -72,7 +70,9 @@ export function SalesSegment(props: ReportSegmentProps): ReactElement {
   const totals = useAppSelector(state => selectDailyTotals(state, appId));
   const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
   const { hasSalesAccess } = useAppSelector(selectSettings);
-  const noSalesReason = findNoSalesReason(totals, snapshot, hasSalesAccess);
+  const noSalesReason = useAppSelector(state =>
+    selectNoSalesReason(state, appId),
+  );
   // A game without revenue can still have key activations.
   const hasRows = Object.keys(totals.sales.days).length > 0;
 

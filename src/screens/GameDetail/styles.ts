@@ -14,8 +14,9 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
+  todayNote: { marginRight: 'auto' },
   linkRow: {
     paddingVertical: 13,
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import type { ReportDay } from '../../domain/types';
 import { estimateTextWidth } from '../../styles/typography';
 
 export const DATE_COLUMN_WIDTH = 48;
-const COLUMN_GAP = 2;
+const CELL_GAP = 10;
 
 export interface TableColumn<Totals> {
   title: string;
@@ -18,13 +18,11 @@ export function calculateColumnWidths<Totals>(
   availableWidth: number,
 ): number[] | null {
   const rows = listReportedValues(days);
-  const widths = columns.map(
-    ({ title, formatCell }) =>
-      COLUMN_GAP +
-      Math.max(
-        estimateTextWidth(title, 'caption'),
-        ...rows.map(totals => estimateTextWidth(formatCell(totals), 'body')),
-      ),
-  );
+  const widths = columns.map(({ title, formatCell }) => {
+    const cellWidths = rows.map(
+      totals => CELL_GAP + estimateTextWidth(formatCell(totals), 'body'),
+    );
+    return Math.max(estimateTextWidth(title, 'caption'), ...cellWidths);
+  });
   return DATE_COLUMN_WIDTH + sum(widths) <= availableWidth ? widths : null;
 }

@@ -1,6 +1,8 @@
 import { RETENTION_DAY_COUNT } from '../../config/limits';
+import type { GoalPace } from '../../domain/goalPace';
 import type { GoalProgress } from '../../domain/goalProgress';
 import { METRICS, type MetricUnit } from '../../domain/metrics';
+import { MONEY_PER_USD } from '../../domain/money';
 import type { IsoDate } from '../../domain/types';
 import type { GoalFigures } from '../../store/selectors/goals';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
@@ -11,13 +13,42 @@ import {
   NO_VALUE,
 } from '../../utils/formatNumbers';
 
+const SMALL_RATE = 10;
+
 /** A small count per day keeps its decimal, so that 0.4 does not read as 0. */
 function formatDailyRate(dailyRate: number, unit: MetricUnit): string {
   const needsDecimal =
     unit === 'count' &&
-    Math.abs(dailyRate) < 10 &&
+    Math.abs(dailyRate) < SMALL_RATE &&
     !Number.isInteger(dailyRate);
   return needsDecimal ? formatTenths(dailyRate) : formatMetric(dailyRate, unit);
+}
+
+/** Rounding down would give a rate that misses the deadline. */
+function formatRequiredRate(dailyRate: number, unit: MetricUnit): string {
+  const step = unit === 'usd' ? MONEY_PER_USD : 1;
+  return formatDailyRate(
+    dailyRate < SMALL_RATE * step
+      ? dailyRate
+      : Math.ceil(dailyRate / step) * step,
+    unit,
+  );
+}
+
+function describeProjection(
+  { dailyRate, projectedDate }: GoalPace,
+  unit: MetricUnit,
+  today: IsoDate,
+): string {
+  if (dailyRate === null) {
+    return `Recent pace: ${NO_VALUE}`;
+  }
+  const rateText = formatDailyRate(dailyRate, unit);
+  if (projectedDate === null) {
+    return `Recent pace: ${rateText} a day.`;
+  }
+  const dateText = formatNearbyDate(projectedDate, today);
+  return `At ${rateText} a day, you reach it around ${dateText}.`;
 }
 
 export function describePace(
@@ -25,7 +56,7 @@ export function describePace(
   today: IsoDate,
 ): string {
   const { unit } = METRICS[goal.metric];
-  const { status, dailyRate, requiredDailyRate, projectedDate } = pace;
+  const { status, requiredDailyRate } = pace;
   if (status === 'reached') {
     return progress.reachedDate
       ? `Reached on ${formatShortDate(progress.reachedDate)}`
@@ -37,17 +68,12 @@ export function describePace(
       unit,
     )} short of the target`;
   }
-  const rateText =
-    dailyRate === null ? NO_VALUE : formatDailyRate(dailyRate, unit);
-  const projection = projectedDate
-    ? `At ${rateText} a day, you reach it around ${formatNearbyDate(
-        projectedDate,
-        today,
-      )}.`
-    : `Recent pace: ${rateText}${dailyRate === null ? '' : ' a day.'}`;
-  return requiredDailyRate === null
-    ? projection
-    : `Needs ${formatDailyRate(requiredDailyRate, unit)} a day. ${projection}`;
+  const projection = describeProjection(pace, unit, today);
+  if (requiredDailyRate === null) {
+    return projection;
+  }
+  const requiredText = formatRequiredRate(requiredDailyRate, unit);
+  return `Needs ${requiredText} a day. ${projection}`;
 }
 
 export function describeMissingDays({

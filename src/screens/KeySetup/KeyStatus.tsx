@@ -79,7 +79,7 @@ export function KeyStatus({ onReplace }: { onReplace(): void }): ReactElement {
       {isRemoveDialogOpen && (
         <DeleteDialog
           title="Remove your key?"
-          message="This deletes the key and all saved reports from this phone. Your games, events and goals stay."
+          message="This deletes the key, all saved reports and any wishlist totals that you entered. Your games, events and goals stay."
           confirmLabel="Remove"
           onDelete={removeKey}
           onClose={() => setIsRemoveDialogOpen(false)}

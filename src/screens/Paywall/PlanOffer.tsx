@@ -15,6 +15,7 @@ import { LoadingCard } from '../../components/LoadingCard/LoadingCard';
 import { TextButton } from '../../components/TextButton/TextButton';
 import { APPLE_TERMS_URL, GOOGLE_TERMS_URL } from '../../config/links';
 import type { PlanId } from '../../domain/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useLinkOpener } from '../../hooks/useLinkOpener';
@@ -63,6 +64,9 @@ export function PlanOffer(): ReactElement {
   const plans = value ?? [];
   const selectedPlan =
     plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  useAnnouncement(
+    errorCode ? ERROR_MESSAGES[errorCode] : notice && NOTICES[notice].title,
+  );
 
   // The store account may hold a subscription that this phone has not seen.
   useEffect(() => {
@@ -93,7 +97,7 @@ export function PlanOffer(): ReactElement {
         ))}
       </Column>
       <PaywallFooter>
-        <View role="status" aria-live="polite">
+        <View role="status">
           {notice && <Banner {...NOTICES[notice]} />}
           {errorCode && (
             <Banner

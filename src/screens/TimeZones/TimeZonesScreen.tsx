@@ -7,16 +7,15 @@ import { getDayEndTime } from '../../domain/reportDates';
 import type { ReportKind } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectReportDates } from '../../store/selectors';
-import { formatDateTime, formatShortDate } from '../../utils/formatDates';
+import { formatShortDate, formatTimeOfDay } from '../../utils/formatDates';
 
 export function TimeZonesScreen(): ReactElement {
   const today = useAppSelector(selectReportDates);
 
   function describeDayEnd(report: ReportKind): string {
-    const endTime = getDayEndTime(today[report], report);
-    return `The current one, ${formatShortDate(
-      today[report],
-    )}, ends on ${formatDateTime(endTime)} in your time.`;
+    const endTime = formatTimeOfDay(getDayEndTime(today[report], report));
+    const date = formatShortDate(today[report]);
+    return `The current day, ${date}, ends at ${endTime} your time.`;
   }
 
   return (

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { type AppTextProps, Caption } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { Column, Row } from '../../components/Layout/Layout';
+import { Logo } from '../../components/Logo/Logo';
 import { Sparkline } from '../../components/Sparkline/Sparkline';
 import type { Timestamp } from '../../domain/types';
 import type {
@@ -68,6 +69,7 @@ export function WidgetPreview({
       accessible
       style={[styles.widget, size === 'small' && styles.smallWidget]}>
       <Row>
+        {!figures && <Logo size={20} />}
         <Column grow>
           <WidgetText variant="bodyStrong" color="text">
             {game?.name ?? 'Launchtally'}
