@@ -75,6 +75,12 @@ export class AppPage {
     );
   }
 
+  async grantPro(): Promise<void> {
+    await this.page.evaluate(() =>
+      window.browserHost.fakes.billing.grantSubscription(),
+    );
+  }
+
   async connectAccount(accountName: AccountName): Promise<void> {
     await this.page.evaluate(
       name => window.browserHost.connectAccount(name),

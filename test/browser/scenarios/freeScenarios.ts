@@ -112,9 +112,7 @@ export const visitPaywall: Scenario = async (app, inspectState) => {
   await inspectState('purchasing');
   await app.expectText('Your purchase is pending.');
   await inspectState('pending');
-  await app.page.evaluate(() =>
-    window.browserHost.fakes.billing.grantSubscription(),
-  );
+  await app.grantPro();
   await app.expectText('No events yet');
   await inspectState('events-empty');
   await app.openSetting('Plan');

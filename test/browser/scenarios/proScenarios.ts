@@ -124,6 +124,7 @@ function replaceSoloSales(
 
 export const visitExtremeFigures: Scenario = async (app, inspectState) => {
   await replaceSoloSales(app, EXTREME_SALES);
+  await app.grantPro();
   await app.connectAccount('solo');
   await inspectState('dashboard');
   await app.pressButton(/^Emberwake/);
