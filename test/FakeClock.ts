@@ -20,6 +20,10 @@ export class FakeClock implements Clock {
     this.time = Date.parse(isoTime);
   }
 
+  get hasPendingDelays(): boolean {
+    return this.timers.size > 0;
+  }
+
   getTime(): number {
     return this.time;
   }

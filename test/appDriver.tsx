@@ -13,7 +13,6 @@ import { STORE_DATA_MAX_AGE_MS } from '../src/config/limits';
 import type { IsoDate } from '../src/domain/types';
 import type { TabParams } from '../src/hooks/useAppNavigation';
 import type { DatePickerProps } from '../src/services/types';
-import { selectIsChecking } from '../src/store/selectors';
 import {
   type ConnectOptions,
   createConnectedPhone,
@@ -42,7 +41,7 @@ export async function settleApp(
   await act(async () => {
     do {
       await setImmediate();
-    } while (selectIsChecking(renderedPhone.store.getState()));
+    } while (renderedPhone.clock.hasPendingDelays);
   });
   await act(async () => jest.advanceTimersByTime(ANIMATION_FRAMES_MS));
 }

@@ -56,7 +56,6 @@ export function ThresholdRow({
 
   return (
     <>
-      {' '}
       <SettingsRow
         icon={alertThreshold === null ? 'bell-slash' : 'bell'}
         label={name}

@@ -79,7 +79,7 @@ export function GoalCard({
   figures: GoalFigures;
   onPress(): void;
 }): ReactElement {
-  const { goal, pace } = figures;
+  const { goal, progress, pace } = figures;
   const { report } = METRICS[goal.metric];
   const today = useAppSelector(selectReportDates)[report];
   const gameName = useAppSelector(
@@ -90,7 +90,12 @@ export function GoalCard({
       goal.appId !== null &&
       selectDailyTotals(state, goal.appId).isOutsideAccount,
   );
-  const badge = isOutsideAccount ? null : STATUS_BADGES[pace.status];
+  // Days that are not loaded yet could still change these two.
+  const isUncertain =
+    progress.notLoadedDayCount > 0 &&
+    (pace.status === 'behind' || pace.status === 'overdue');
+  const badge =
+    isOutsideAccount || isUncertain ? null : STATUS_BADGES[pace.status];
   const hasPace = pace.status !== 'reached' && pace.status !== 'overdue';
   return (
     <Card style={styles.card}>

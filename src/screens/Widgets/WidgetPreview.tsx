@@ -24,7 +24,7 @@ function Figures({
   const { wishlistAdds, netSales } = figures;
   return (
     <View>
-      <WidgetText variant="section" color="wishlistSeries">
+      <WidgetText variant="section" color="wishlistText">
         {wishlistAdds.value}
       </WidgetText>
       <WidgetText>{resolveText(wishlistAdds.caption, currentTime)}</WidgetText>

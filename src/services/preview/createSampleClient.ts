@@ -72,18 +72,20 @@ export function createSampleClient(
       ),
       highWatermark: today.sales,
     }),
-    fetchSales: async (date, appIds) => ({
-      rowsByAppId: new Map(
-        appIds.map(appId => [
-          appId,
-          buildSampleSalesRows(
-            getSampleGame(appId),
-            getSampleDay(date, 'sales'),
-          ),
-        ]),
-      ),
-      labels: SAMPLE_LABELS,
-    }),
+    fetchSales: async (date, appIds) => {
+      // Yields to the event loop, so that filling the preview does not block it.
+      await clock.waitForDelay(0);
+      const day = getSampleDay(date, 'sales');
+      return {
+        rowsByAppId: new Map(
+          appIds.map(appId => [
+            appId,
+            buildSampleSalesRows(getSampleGame(appId), day),
+          ]),
+        ),
+        labels: SAMPLE_LABELS,
+      };
+    },
     fetchWishlist: async (appId, date) => {
       const game = getSampleGame(appId);
       return {

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 /** Null when `text` is missing, is not JSON, or makes `decodeJson` throw. */
 export function decodeValue<Value>(
   text: string | null | undefined,
@@ -8,4 +10,14 @@ export function decodeValue<Value>(
   } catch {
     return null;
   }
+}
+
+/** Skips zod's code generation, which costs more than it saves on a few values. */
+export const STARTUP_PARSE_OPTIONS = { jitless: true };
+
+export function decodeRecord<Value>(
+  text: string | null | undefined,
+  schema: z.ZodType<Value>,
+): Value | null {
+  return decodeValue(text, json => schema.parse(json, STARTUP_PARSE_OPTIONS));
 }

@@ -12,7 +12,7 @@ import {
 } from '../../domain/storedData';
 import type { DailyTotals, Game } from '../../domain/types';
 import type { KeyValueStorage } from '../types';
-import { decodeValue } from './decodeValue';
+import { decodeRecord, decodeValue } from './decodeValue';
 import {
   checkRunsSchema,
   dimensionLabelsSchema,
@@ -51,7 +51,7 @@ function decodeUserRecords<Item>(
   schema: z.ZodType<Item[]>,
 ): Item[] {
   const text = values[storageKey] ?? null;
-  const records = text === null ? [] : decodeValue(text, schema.parse);
+  const records = text === null ? [] : decodeRecord(text, schema);
   if (!records) {
     throw new AppError(
       'userDataUnreadable',
@@ -89,9 +89,9 @@ async function readGameValues(
     if (totals) {
       dailyTotals[appId] = totals;
     }
-    const snapshot = decodeValue(
+    const snapshot = decodeRecord(
       values[getStoreSnapshotKey(appId)],
-      storeSnapshotSchema.parse,
+      storeSnapshotSchema,
     );
     if (snapshot) {
       storeSnapshots[appId] = snapshot;
@@ -111,10 +111,7 @@ export async function readStoredData(
   assertSupportedFormat(values);
   const games = decodeUserRecords(values, 'games', gamesSchema);
   const { dailyTotals, storeSnapshots } = await readGameValues(storage, games);
-  const labels = decodeValue(
-    values.dimensionLabels,
-    dimensionLabelsSchema.parse,
-  );
+  const labels = decodeRecord(values.dimensionLabels, dimensionLabelsSchema);
   // Names arrive only with the reports that use them.
   const areLabelsLost = !labels && typeof values.dimensionLabels === 'string';
   return {
@@ -122,12 +119,12 @@ export async function readStoredData(
     events: decodeUserRecords(values, 'events', eventsSchema),
     goals: decodeUserRecords(values, 'goals', goalsSchema),
     settings:
-      decodeValue(values.settings, settingsSchema.parse) ??
+      decodeRecord(values.settings, settingsSchema) ??
       EMPTY_STORED_DATA.settings,
     entitlement:
-      decodeValue(values.entitlement, entitlementSchema.parse) ??
+      decodeRecord(values.entitlement, entitlementSchema) ??
       EMPTY_STORED_DATA.entitlement,
-    checkRuns: (decodeValue(values.checkRuns, checkRunsSchema.parse) ?? []).map(
+    checkRuns: (decodeRecord(values.checkRuns, checkRunsSchema) ?? []).map(
       failInterruptedRun,
     ),
     dimensionLabels: labels ?? EMPTY_STORED_DATA.dimensionLabels,

@@ -4,6 +4,7 @@ import type {
   SalesHistory,
   WishlistHistory,
 } from '../../../domain/types';
+import { STARTUP_PARSE_OPTIONS } from '../decodeValue';
 import { createTupleListSchema } from './createTupleListSchema';
 
 /** A wishlist day for which Valve sent no report. */
@@ -172,7 +173,10 @@ export function encodeDailyTotals({
 }
 
 export function decodeDailyTotals(json: unknown): DailyTotals {
-  const { wishlist, sales, isOutsideAccount } = dailyTotalsSchema.parse(json);
+  const { wishlist, sales, isOutsideAccount } = dailyTotalsSchema.parse(
+    json,
+    STARTUP_PARSE_OPTIONS,
+  );
   return {
     wishlist: decodeWishlist(wishlist),
     sales: decodeSales(sales),

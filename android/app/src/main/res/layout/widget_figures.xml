@@ -10,7 +10,7 @@
         style="@style/WidgetText.Figure"
         android:layout_width="match_parent"
         android:layout_height="28dp"
-        android:textColor="@color/wishlist_series" />
+        android:textColor="@color/wishlist_text" />
 
     <TextView
         android:id="@+id/wishlist_adds_caption"

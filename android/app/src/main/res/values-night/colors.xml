@@ -6,4 +6,5 @@
     <color name="text_secondary">#A7A4B8</color>
     <color name="positive">#53EFAE</color>
     <color name="wishlist_series">#A9A2FF</color>
+    <color name="wishlist_text">#A9A2FF</color>
 </resources>

@@ -6,5 +6,6 @@
     <color name="text_secondary">#636773</color>
     <color name="positive">#0A7A4B</color>
     <color name="wishlist_series">#7B72E0</color>
+    <color name="wishlist_text">#665CD6</color>
     <color name="logo_background">#252233</color>
 </resources>
