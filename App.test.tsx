@@ -67,7 +67,7 @@ describe('App', () => {
       throw new Error('DatePicker failed to render');
     };
     await openSetting('Export CSV');
-    await pressControl('radio', 'Custom');
+    await pressControl('tab', 'Custom');
     // React logs each error that a boundary catches.
     const consoleError = jest
       .spyOn(console, 'error')

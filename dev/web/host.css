@@ -27,8 +27,7 @@ html {
 #root {
   display: flex;
   flex-direction: column;
-  /* Unlike `hidden`, this does not scroll to a focused input in a closed sheet. */
-  overflow: clip;
+  overflow: hidden;
 }
 
 /* A phone shows no scrollbar, and the app draws its own focus border. */

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.semibold,
     fontWeight: 'normal',
     fontSize: 11,
+    maxWidth: 80,
     marginHorizontal: -SPACING.xs,
   },
 });

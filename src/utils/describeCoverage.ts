@@ -23,3 +23,8 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Keeps a short phrase on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { type Tone, TONES } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
+import { estimateTextWidth } from '../../styles/typography';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { TextButton } from '../TextButton/TextButton';
 import { styles } from './styles';
 
-const MIN_INLINE_ACTION_WIDTH = 220;
+/** A message that would need more lines beside its action gets the full width. */
+const MAX_INLINE_LINE_COUNT = 3;
 
 export interface Action {
   label: string;
@@ -34,7 +36,11 @@ export function Banner({
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   const textColor = tone === 'accent' ? 'text' : foreground;
-  const isActionBelow = useCardTextWidth() < MIN_INLINE_ACTION_WIDTH;
+  const inlineWidth =
+    useCardTextWidth() - estimateTextWidth(action?.label ?? '', 'body');
+  const isActionBelow =
+    estimateTextWidth((title ?? '') + message, 'body') >
+    MAX_INLINE_LINE_COUNT * inlineWidth;
   return (
     <View
       style={[

@@ -53,6 +53,7 @@ export function ChartLabels({
       {ticks.map(({ value, label }) => (
         <Caption
           key={value}
+          align="right"
           allowFontScaling={false}
           style={[
             styles.tickLabel,

@@ -4,7 +4,12 @@ import { CHART_HEIGHT, MARKER_RADIUS } from './chartLayout';
 
 export const useStyles = createThemedStyles(colors => ({
   chart: { height: CHART_HEIGHT },
-  tickLabel: { position: 'absolute', marginTop: -8, marginRight: 6 },
+  tickLabel: {
+    position: 'absolute',
+    left: -SPACING.md,
+    marginTop: -8,
+    marginRight: 6,
+  },
   dateLabel: { position: 'absolute', bottom: 0 },
   marker: {
     position: 'absolute',

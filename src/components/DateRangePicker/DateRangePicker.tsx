@@ -7,10 +7,12 @@ import {
   getRetentionRange,
 } from '../../domain/reportDates';
 import type { DateRange, IsoDate } from '../../domain/types';
-import { ChipGroup } from '../ChipGroup/ChipGroup';
 import { DateField } from '../DateField/DateField';
 import { Pair } from '../Pair/Pair';
-import type { Option } from '../SegmentedControl/SegmentedControl';
+import {
+  type Option,
+  SegmentedControl,
+} from '../SegmentedControl/SegmentedControl';
 
 export const PRESET_DAY_COUNTS = [7, 30, RETENTION_DAY_COUNT];
 
@@ -61,7 +63,7 @@ export function DateRangePicker({
   const isPreset = typeof selection === 'number';
   return (
     <>
-      <ChipGroup<number | 'custom'>
+      <SegmentedControl<number | 'custom'>
         label="Date range"
         options={OPTIONS}
         value={isPreset ? selection : 'custom'}

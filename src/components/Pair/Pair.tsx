@@ -4,7 +4,7 @@ import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { Column } from '../Layout/Layout';
 import { styles } from './styles';
 
-const MIN_COLUMN_TEXT_WIDTH = 96;
+export const MIN_COLUMN_TEXT_WIDTH = 96;
 
 interface PairProps {
   /** The text width, at font scale 1, below which the two are stacked. */

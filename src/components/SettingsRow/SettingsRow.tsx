@@ -42,7 +42,7 @@ function RowContent({
             {label}
           </AppText>
           {description !== undefined && <Caption>{description}</Caption>}
-        </LabeledValue>{' '}
+        </LabeledValue>
       </Column>
       {children}
     </Row>

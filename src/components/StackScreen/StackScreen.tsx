@@ -29,7 +29,8 @@ export function StackScreen({
             role="heading"
             variant="item"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
             style={styles.title}>
             {title}
           </AppText>

@@ -56,7 +56,7 @@ function ToastBody({ message }: { message: ToastMessage }): ReactElement {
           color="onPrimary"
         />
         <AppText color="onPrimary">{message.text}</AppText>
-      </View>{' '}
+      </View>
     </Animated.View>
   );
 }

@@ -47,7 +47,7 @@ describe('Breakdown', () => {
     await openBreakdown();
 
     await pressButton(/^Date range/);
-    await pressControl('radio', 'Custom');
+    await pressControl('tab', 'Custom');
     await pickDate('From', '2026-12-24');
     await pressButton('Done');
 

@@ -1,10 +1,15 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useMemo,
+  useState,
+} from 'react';
+import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
 import {
   type RangeSelection,
   resolveRange,
 } from '../../components/DateRangePicker/DateRangePicker';
-import { Row } from '../../components/Layout/Layout';
 import {
   type Option,
   SegmentedControl,
@@ -32,10 +37,22 @@ const REPORT_OPTIONS: Option<ReportKind>[] = [
   { value: 'sales', label: 'Sales' },
 ];
 
+function PillRow({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.pillScroll}
+      contentContainerStyle={styles.pills}>
+      {children}
+    </ScrollView>
+  );
+}
+
 export function BreakdownScreen({
   route: { params },
 }: ScreenProps<'Breakdown'>): ReactElement {
-  const styles = useStyles();
   const game = useAppSelector(state => selectGame(state, params.appId));
   const [report, setReport] = useState(params.report);
   const [dimension, setDimension] = useState<Dimension>('country');
@@ -64,13 +81,15 @@ export function BreakdownScreen({
             value={report}
             onChange={setReport}
           />
-          <ChipGroup
-            label="Dimension"
-            options={listDimensionOptions(grouping)}
-            value={grouping.dimension}
-            onChange={setDimension}
-          />
-          <Row wrap style={styles.selectors}>
+          <PillRow>
+            <ChipGroup
+              label="Dimension"
+              options={listDimensionOptions(grouping)}
+              value={grouping.dimension}
+              onChange={setDimension}
+            />
+          </PillRow>
+          <PillRow>
             <Select
               variant="pill"
               label="Metric"
@@ -84,7 +103,7 @@ export function BreakdownScreen({
               today={today}
               onChange={setRangeSelection}
             />
-          </Row>
+          </PillRow>
         </BreakdownList>
       )}
     </StackScreen>

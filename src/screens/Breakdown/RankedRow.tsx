@@ -41,24 +41,26 @@ export function RankedRow({
           )}
         </View>
       )}
-      <Column grow gap="xs">
+      <Column grow>
         <LabeledValue
           value={
-            <Row gap="xs" align="baseline">
-              <AppText variant="bodyStrong">
-                {formatExactMetric(value, METRICS[grouping.metricId].unit)}
-              </AppText>
-              <Caption align="right" style={styles.share}>
-                {sharePct === null ? NO_VALUE : formatPercent(sharePct)}
-              </Caption>
-            </Row>
+            <AppText variant="bodyStrong">
+              {formatExactMetric(value, METRICS[grouping.metricId].unit)}
+            </AppText>
           }>
           <AppText variant="bodyStrong">{label}</AppText>
         </LabeledValue>
-        <ProgressBar
-          fraction={Math.abs(value) / maxValue}
-          color={value < 0 ? 'negativeSeries' : seriesColor}
-        />
+        <Row gap="xs">
+          <Column grow>
+            <ProgressBar
+              fraction={Math.abs(value) / maxValue}
+              color={value < 0 ? 'negativeSeries' : seriesColor}
+            />
+          </Column>
+          <Caption align="right" style={styles.share}>
+            {sharePct === null ? NO_VALUE : formatPercent(sharePct)}
+          </Caption>
+        </Row>
       </Column>
     </Row>
   );

@@ -1,9 +1,21 @@
-import { CARD_GAP, SPACING } from '../../styles/measures';
+import {
+  CARD_GAP,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../styles/measures';
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(colors => ({
-  selectors: { rowGap: 0, marginVertical: -SPACING.sm },
-  row: { paddingVertical: SPACING.md },
+  // Pills that do not fit scroll under the screen's edges.
+  pillScroll: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -6 },
+  pills: {
+    paddingHorizontal: SCREEN_MARGIN,
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+  },
+  row: { paddingVertical: 10 },
   countryCode: {
     width: 34,
     height: 34,

@@ -13,9 +13,13 @@ import {
   type Comparison,
 } from '../../domain/comparison';
 import type { RangeSummary } from '../../domain/reports';
+import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { addPlusSign, NO_VALUE } from '../../utils/formatNumbers';
 import type { ComparedFigure } from './comparedFigures';
 import { styles } from './styles';
+
+/** Below this width, the badge moves from its own column to the second line. */
+const MIN_THREE_COLUMN_WIDTH = 300;
 
 interface ComparisonRowProps<Totals> {
   figure: ComparedFigure<Totals>;
@@ -36,7 +40,11 @@ export function ComparisonRow<Totals>({
     explanation,
   } = figure;
   const { current, prior } = comparison;
+  const hasBadgeColumn = useCardTextWidth() >= MIN_THREE_COLUMN_WIDTH;
   const change = calculateWeeklyChange(comparison, getValue);
+  const badge = (
+    <ChangeBadge percent={change?.percent ?? null} polarity={polarity} />
+  );
 
   function formatWeek({ totals }: RangeSummary<Totals>): string {
     const value = totals === null ? null : getValue(totals);
@@ -49,30 +57,30 @@ export function ComparisonRow<Totals>({
         accessible={!explanation}
         testID={`comparison-${label}`}
         style={styles.row}>
-        <LabeledValue
-          value={
-            <Row wrap justify="flex-end" style={styles.values}>
-              <Column align="flex-end">
-                <AppText variant="item">{formatWeek(current)}</AppText>
-                {change && (
-                  <Caption>
-                    {addPlusSign(formatDifference(change.absolute))}
-                  </Caption>
-                )}
-              </Column>
-              <View style={styles.badgeColumn}>
-                <ChangeBadge
-                  percent={change?.percent ?? null}
-                  polarity={polarity}
-                />
-              </View>
-            </Row>
-          }>
-          <AppText variant="bodyStrong">
-            {label} {explanation && <InfoIcon />}
-          </AppText>
-          <Caption>was {formatWeek(prior)}</Caption>
-        </LabeledValue>
+        <Row gap="xs">
+          <Column grow>
+            <LabeledValue
+              value={<AppText variant="item">{formatWeek(current)}</AppText>}>
+              <AppText variant="bodyStrong">
+                {label} {explanation && <InfoIcon />}
+              </AppText>
+            </LabeledValue>
+            <LabeledValue
+              value={
+                <Row gap="xs">
+                  {change && (
+                    <Caption>
+                      {addPlusSign(formatDifference(change.absolute))}
+                    </Caption>
+                  )}
+                  {!hasBadgeColumn && badge}
+                </Row>
+              }>
+              <Caption>was {formatWeek(prior)}</Caption>
+            </LabeledValue>
+          </Column>
+          {hasBadgeColumn && <View style={styles.badgeColumn}>{badge}</View>}
+        </Row>
         {describeCounts && current.totals && prior.totals && (
           <Caption>
             {describeCounts(current.totals)}, was {describeCounts(prior.totals)}

@@ -3,6 +3,5 @@ import { SPACING } from '../../styles/measures';
 
 export const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  values: { flexShrink: 1, columnGap: SPACING.xs },
   badgeColumn: { minWidth: 82, alignItems: 'flex-end' },
 });

@@ -1,28 +1,17 @@
 import type { ReactElement } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
-import { Card } from '../../components/Card/Card';
-import {
-  Explainable,
-  InfoIcon,
-} from '../../components/Explainable/Explainable';
 import { Figure } from '../../components/Figure/Figure';
 import type { IconName } from '../../components/Icon/Icon';
-import { LabeledValue } from '../../components/LabeledValue/LabeledValue';
 import { MetricCard } from '../../components/MetricCard/MetricCard';
 import { Pair } from '../../components/Pair/Pair';
 import { Shimmer } from '../../components/Shimmer/Shimmer';
-import { hasRevenue, type LeadMetricId } from '../../domain/dashboard';
+import type { LeadMetricId } from '../../domain/dashboard';
 import { METRICS, type MetricUnit } from '../../domain/metrics';
-import { summarizeMonthToDate } from '../../domain/monthToDate';
 import type { NoSalesReason } from '../../domain/noSalesReason';
-import { estimatePayout } from '../../domain/salesTotals';
+import type { RangeSummary } from '../../domain/reports';
 import type { ReportDates, ReportDay, ReportKind } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectCountedTotals,
-  selectIsChecking,
-  selectReportDates,
-} from '../../store/selectors';
+import { selectIsChecking, selectReportDates } from '../../store/selectors';
 import {
   type MetricFigures,
   selectDashboardFigures,
@@ -34,11 +23,12 @@ import {
   DAY_STATUS_LABELS,
   describeNotLoadedDays,
   joinDetails,
+  preventLineBreaks,
 } from '../../utils/describeCoverage';
-import { EXPLANATIONS } from '../../utils/explanations';
-import { DAY_KIND_LABELS, formatDate } from '../../utils/formatDates';
+import { DAY_KIND_LABELS } from '../../utils/formatDates';
 import { formatMetric, NO_VALUE } from '../../utils/formatNumbers';
 import { METRIC_LABELS } from '../../utils/metricLabels';
+import { MonthPayout } from './MonthPayout';
 
 const CARD_STYLES: Record<LeadMetricId, { icon: IconName; tone: Tone }> = {
   wishlist_adds: { icon: 'heart', tone: 'accent' },
@@ -71,7 +61,32 @@ function describeLatestDay(
   }
   return joinDetails(
     day.date === today[report] ? 'Today so far' : 'Yesterday',
-    DAY_KIND_LABELS[report],
+    preventLineBreaks(DAY_KIND_LABELS[report]),
+  );
+}
+
+function WeekTotal({
+  week,
+  unit,
+}: {
+  week: RangeSummary<number>;
+  unit: MetricUnit;
+}): ReactElement {
+  const isChecking = useAppSelector(selectIsChecking);
+  const coverageNote = describeNotLoadedDays(week.notLoadedDayCount);
+  if (coverageNote && isChecking) {
+    return <Shimmer width={90} variant="caption" />;
+  }
+  if (coverageNote && week.totals === null) {
+    return <Caption>{coverageNote}</Caption>;
+  }
+  return (
+    <Caption>
+      <AppText variant="captionStrong">
+        {formatMetric(week.totals, unit)}
+      </AppText>{' '}
+      {joinDetails('in 7 days', coverageNote)}
+    </Caption>
   );
 }
 
@@ -83,10 +98,10 @@ function TotalCard({
   figures: MetricFigures;
 }): ReactElement {
   const today = useAppSelector(selectReportDates);
-  const isChecking = useAppSelector(selectIsChecking);
+
   const { unit, report } = METRICS[metricId];
   const { latestDay, week } = figures;
-  const coverageNote = describeNotLoadedDays(week.notLoadedDayCount);
+
   return (
     <MetricCard {...CARD_STYLES[metricId]} title={METRIC_LABELS[metricId]}>
       <Figure
@@ -95,49 +110,8 @@ function TotalCard({
         isIncomplete={latestDay.status === 'notLoaded'}
       />
       <Caption>{describeLatestDay(latestDay, today, report)}</Caption>
-      {coverageNote && isChecking ? (
-        <Shimmer width={90} variant="caption" />
-      ) : (
-        <Caption>
-          <AppText variant="captionStrong">
-            {formatMetric(week.totals, unit)}
-          </AppText>{' '}
-          {joinDetails('in 7 days', coverageNote)}
-        </Caption>
-      )}
+      <WeekTotal week={week} unit={unit} />
     </MetricCard>
-  );
-}
-
-function MonthPayout(): ReactElement | null {
-  const games = [...useAppSelector(selectCountedTotals).values()];
-  const today = useAppSelector(selectReportDates).sales;
-  if (!games.some(hasRevenue)) {
-    return null;
-  }
-  const { totals, notLoadedDayCount } = summarizeMonthToDate(games, today);
-  return (
-    <Explainable explanation={EXPLANATIONS.payout}>
-      <Card>
-        <LabeledValue
-          value={
-            <Figure
-              text={formatMetric(totals && estimatePayout(totals), 'usd')}
-              isIncomplete={notLoadedDayCount > 0}
-            />
-          }>
-          <AppText variant="bodyStrong">
-            Estimated payout <InfoIcon />
-          </AppText>
-          <Caption>
-            {joinDetails(
-              `${formatDate(today, 'MMMM')} so far`,
-              describeNotLoadedDays(notLoadedDayCount) ?? 'before withholding',
-            )}
-          </Caption>
-        </LabeledValue>
-      </Card>
-    </Explainable>
   );
 }
 

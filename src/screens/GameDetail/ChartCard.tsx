@@ -24,6 +24,7 @@ import {
 import {
   describeNotLoadedDays,
   joinDetails,
+  preventLineBreaks,
 } from '../../utils/describeCoverage';
 import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
 import { formatMetric } from '../../utils/formatNumbers';
@@ -67,7 +68,7 @@ export function ChartCard({
   const totalText = formatMetric(summary.totals, metric.unit);
   const title = joinDetails(
     METRIC_LABELS[metricId],
-    DAY_KIND_LABELS[metric.report],
+    preventLineBreaks(DAY_KIND_LABELS[metric.report]),
   );
   const coverageNote = describeNotLoadedDays(summary.notLoadedDayCount);
   return (

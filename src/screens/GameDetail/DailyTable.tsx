@@ -11,7 +11,7 @@ import { DATE_COLUMN_WIDTH, type TableColumn } from './tableLayout';
 interface TableHeaderProps {
   dayKind: string;
   titles: string[];
-  columnWidths: number[];
+  columnWidths: number[] | null;
 }
 
 export function TableHeader({
@@ -22,15 +22,42 @@ export function TableHeader({
   return (
     <View aria-hidden style={[styles.tableRow, styles.tableCells]}>
       <Caption style={{ flex: DATE_COLUMN_WIDTH }}>{dayKind}</Caption>
-      {titles.map((title, index) => (
-        <Caption
-          key={title}
-          align="right"
-          style={{ flex: columnWidths[index] }}>
-          {title}
+      {columnWidths?.map((width, index) => (
+        <Caption key={index} align="right" style={{ flex: width }}>
+          {titles[index]}
         </Caption>
       ))}
     </View>
+  );
+}
+
+interface Cell {
+  title: string;
+  text: string;
+}
+
+/** One figure on each line, for a screen that is too narrow for columns. */
+function StackedCells({
+  dateText,
+  cells,
+}: {
+  dateText: string;
+  cells: Cell[];
+}): ReactElement {
+  return (
+    <>
+      <AppText variant="bodyStrong">{dateText}</AppText>
+      {cells.map(({ title, text }) => (
+        <Row
+          key={title}
+          wrap
+          justify="space-between"
+          style={styles.stackedCell}>
+          <AppText color="textSecondary">{title}</AppText>
+          <AppText>{text}</AppText>
+        </Row>
+      ))}
+    </>
   );
 }
 
@@ -41,7 +68,6 @@ interface TableRowProps<Totals> {
   columns: TableColumn<Totals>[];
   /** Figures for a second line. */
   details: TableColumn<Totals>[];
-  /** Null moves every figure but the main one to the second line. */
   columnWidths: number[] | null;
 }
 
@@ -62,40 +88,44 @@ export function TableRow<Totals>({
     );
   }
 
-  const describeCell = ({ title, formatCell }: TableColumn<Totals>): string =>
-    `${title} ${formatCell(day.value)}`;
-  const firstLine = columnWidths ? columns : columns.slice(-1);
-  const secondLine = columnWidths
-    ? details
-    : [...columns.slice(0, -1), ...details];
+  const cells = [...columns, ...details].map(({ title, formatCell }) => ({
+    title,
+    text: formatCell(day.value),
+  }));
+  const descriptions = cells.map(({ title, text }) => `${title} ${text}`);
   return (
     <View
       accessible
       role="group"
-      aria-label={`${dateText}: ${[...columns, ...details]
-        .map(describeCell)
-        .join(', ')}`}
+      aria-label={`${dateText}: ${descriptions.join(', ')}`}
       style={styles.tableRow}>
-      <View style={styles.tableCells}>
-        <AppText style={columnWidths && { flex: DATE_COLUMN_WIDTH }}>
-          {dateText}
-        </AppText>
-        {firstLine.map((column, index) => (
-          <AppText
-            key={column.title}
-            variant={index === firstLine.length - 1 ? 'bodyStrong' : 'body'}
-            align="right"
-            style={columnWidths && { flex: columnWidths[index] }}>
-            {column.formatCell(day.value)}
-          </AppText>
-        ))}
-      </View>
-      <View style={styles.tableDetails}>
-        {isToday && <Caption style={styles.todayNote}>so far</Caption>}
-        {secondLine.map(column => (
-          <Caption key={column.title}>{describeCell(column)}</Caption>
-        ))}
-      </View>
+      {columnWidths ? (
+        <>
+          <View style={styles.tableCells}>
+            <AppText style={{ flex: DATE_COLUMN_WIDTH }}>{dateText}</AppText>
+            {columnWidths.map((width, index) => (
+              <AppText
+                key={index}
+                variant={index === columns.length - 1 ? 'bodyStrong' : 'body'}
+                align="right"
+                style={{ flex: width }}>
+                {cells[index]?.text}
+              </AppText>
+            ))}
+          </View>
+          <View style={styles.tableDetails}>
+            {isToday && <Caption style={styles.todayNote}>so far</Caption>}
+            {descriptions.slice(columns.length).map(description => (
+              <Caption key={description}>{description}</Caption>
+            ))}
+          </View>
+        </>
+      ) : (
+        <StackedCells
+          dateText={isToday ? 'Today so far' : dateText}
+          cells={cells}
+        />
+      )}
     </View>
   );
 }

@@ -21,11 +21,7 @@ import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
 import { ChartCard, type ReportSegmentProps } from './ChartCard';
 import { TableHeader, TableRow } from './DailyTable';
 import { GameBanners } from './GameBanners';
-import {
-  calculateColumnWidths,
-  DATE_COLUMN_WIDTH,
-  type TableColumn,
-} from './tableLayout';
+import { calculateColumnWidths, type TableColumn } from './tableLayout';
 
 /** How one report appears in the chart and the daily table. */
 export interface ReportPresentation<Totals> {
@@ -124,8 +120,8 @@ export function ReportView<Totals>({
           <ListCell isFirst>
             <TableHeader
               dayKind={DAY_KIND_LABELS[report.kind]}
-              titles={columnWidths ? titles : titles.slice(-1)}
-              columnWidths={columnWidths ?? [DATE_COLUMN_WIDTH]}
+              titles={titles}
+              columnWidths={columnWidths}
             />
           </ListCell>
         </Column>

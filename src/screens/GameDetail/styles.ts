@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
+  stackedCell: { rowGap: 0 },
   todayNote: { marginRight: 'auto' },
   linkRow: {
     paddingVertical: 13,

@@ -3,8 +3,11 @@ import { listReportedValues } from '../../domain/reportDays';
 import type { ReportDay } from '../../domain/types';
 import { estimateTextWidth } from '../../styles/typography';
 
-export const DATE_COLUMN_WIDTH = 48;
-const CELL_GAP = 10;
+export const DATE_COLUMN_WIDTH = 46;
+const CELL_GAP = 4;
+/** Letters are narrower than digits. */
+const TITLE_CHARACTER_WIDTH = 5.6;
+const TITLE_GAP = 8;
 
 export interface TableColumn<Totals> {
   title: string;
@@ -22,7 +25,13 @@ export function calculateColumnWidths<Totals>(
     const cellWidths = rows.map(
       totals => CELL_GAP + estimateTextWidth(formatCell(totals), 'body'),
     );
-    return Math.max(estimateTextWidth(title, 'caption'), ...cellWidths);
+    return Math.max(
+      TITLE_GAP + title.length * TITLE_CHARACTER_WIDTH,
+      ...cellWidths,
+    );
   });
-  return DATE_COLUMN_WIDTH + sum(widths) <= availableWidth ? widths : null;
+  const spareWidth = availableWidth - DATE_COLUMN_WIDTH - sum(widths);
+  return spareWidth < 0
+    ? null
+    : widths.map(width => width + spareWidth / widths.length);
 }

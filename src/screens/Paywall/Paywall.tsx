@@ -41,7 +41,7 @@ export function Paywall({
   const { isPreview } = usePreviewMode();
   const hasProFeatures = useAppSelector(selectHasProFeatures);
   return (
-    <PaywallLayout feature={feature}>
+    <PaywallLayout feature={hasProFeatures && !isPreview ? null : feature}>
       {isPreview && <PreviewOffer />}
       {!isPreview && (hasProFeatures ? <CurrentPlan /> : <PlanOffer />)}
     </PaywallLayout>

@@ -7,11 +7,13 @@ import { IconBadge } from '../../components/IconBadge/IconBadge';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Row } from '../../components/Layout/Layout';
 import { Logo } from '../../components/Logo/Logo';
+import { MIN_COLUMN_TEXT_WIDTH } from '../../components/Pair/Pair';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { PRO_GAME_LIMIT } from '../../config/limits';
 import { PRO_FEATURES, type ProFeature } from '../../domain/plan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { SPACING } from '../../styles/measures';
 import { useStyles } from './styles';
 
@@ -62,8 +64,8 @@ const FEATURES: Record<
 };
 
 interface PaywallLayoutProps {
-  /** The feature that the user came for. */
-  feature: ProFeature;
+  /** The feature that the user came for; null for a subscriber. */
+  feature: ProFeature | null;
 }
 
 /** The header and benefits that every state of the Paywall shares. */
@@ -73,6 +75,7 @@ export function PaywallLayout({
 }: PropsWithChildren<PaywallLayoutProps>): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const hasTwoColumns = useCardTextWidth(2) >= MIN_COLUMN_TEXT_WIDTH;
   const insets = useSafeAreaInsets();
   return (
     <Screen>
@@ -91,7 +94,7 @@ export function PaywallLayout({
             Launchtally Pro
           </AppText>
           <AppText color="headerTextSecondary" maxFontSizeMultiplier={1.4}>
-            {FEATURES[feature].lead}
+            {feature ? FEATURES[feature].lead : 'All of this is yours.'}
           </AppText>
         </View>
       </ScreenHeader>
@@ -102,7 +105,9 @@ export function PaywallLayout({
         ]}>
         <Row wrap gap="md" style={styles.benefits}>
           {PRO_FEATURES.map(name => (
-            <Row key={name} style={styles.benefit}>
+            <Row
+              key={name}
+              style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
               <IconBadge icon={FEATURES[name].icon} tone="accent" />
               <AppText variant="bodyStrong">{FEATURES[name].label}</AppText>
             </Row>

@@ -33,5 +33,5 @@ export function describeTerms({
     trialDayCount === null
       ? `${price}.`
       : `Free for ${formatQuantity(trialDayCount, 'day')}, then ${price}.`;
-  return `${charge} Renews automatically until you cancel in your store account. One game stays free without Pro.`;
+  return `${charge} Renews automatically until you cancel in your store account. The free plan needs no subscription.`;
 }

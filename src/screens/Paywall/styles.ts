@@ -8,7 +8,8 @@ export const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.xl,
   },
   benefits: { columnGap: 0, marginBottom: SPACING.xl },
-  benefit: { minWidth: '50%', maxWidth: '100%' },
+  halfWidth: { width: '50%' },
+  fullWidth: { width: '100%' },
   footer: {
     flexGrow: 1,
     justifyContent: 'flex-end',

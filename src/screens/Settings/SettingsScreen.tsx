@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { usePreviewMode } from '../../hooks/usePreviewMode';
 import { useAppSelector } from '../../store/hooks';
-import { selectHasProFeatures, selectSettings } from '../../store/selectors';
+import { selectGames, selectHasProFeatures } from '../../store/selectors';
 import { AccountRows } from './AccountRows';
 
 export function SettingsScreen(): ReactElement {
@@ -22,7 +22,9 @@ export function SettingsScreen(): ReactElement {
   const showError = useErrorToast();
   const { isPreview, enterPreview, leavePreview } = usePreviewMode();
   const hasProFeatures = useAppSelector(selectHasProFeatures);
-  const { backgroundEnabled } = useAppSelector(selectSettings);
+  const hasAlerts = useAppSelector(selectGames).some(
+    game => game.alertThreshold !== null,
+  );
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const proBadge = hasProFeatures ? null : <Badge label="Pro" icon="lock" />;
 
@@ -38,7 +40,7 @@ export function SettingsScreen(): ReactElement {
           <SettingsRow
             icon="bell"
             label="Alerts"
-            value={proBadge ?? `Background ${backgroundEnabled ? 'on' : 'off'}`}
+            value={proBadge ?? (hasAlerts ? 'On' : 'Off')}
             onPress={() => navigation.navigate('Alerts')}
           />
           <SettingsRow

@@ -33,7 +33,7 @@ export function WelcomeIllustration({
           <Sparkline barHeights={WISHLIST_BARS} width={248} height={80} />
         </Card>
       )}
-      <Card style={styles.salesCard}>
+      <Card style={[styles.salesCard, !isCompact && styles.overlappingCard]}>
         <IconBadge icon="dollar-sign" tone="positive" size={40} />
         <Column grow>
           <Caption allowFontScaling={false}>Net sales today</Caption>

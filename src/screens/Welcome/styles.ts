@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     width: 252,
     flexDirection: 'row',
     alignItems: 'center',
-    transform: [{ translateX: 22 }, { translateY: -4 }, { rotate: '2deg' }],
+    transform: [{ rotate: '2deg' }],
   },
+  overlappingCard: { left: 22, top: -4 },
 });

@@ -21,16 +21,12 @@ export function selectNoSalesReason(
   );
 }
 
-/** Null unless every counted game has a reason. */
+/** The first counted game's reason; null unless every counted game has one. */
 export function selectSharedNoSalesReason(
   state: RootState,
 ): NoSalesReason | null {
-  let reason: NoSalesReason | null = null;
-  for (const appId of selectCountedTotals(state).keys()) {
-    reason = selectNoSalesReason(state, appId);
-    if (reason === null) {
-      break;
-    }
-  }
-  return reason;
+  const reasons = [...selectCountedTotals(state).keys()].map(appId =>
+    selectNoSalesReason(state, appId),
+  );
+  return reasons.includes(null) ? null : reasons[0] ?? null;
 }

@@ -29,7 +29,7 @@ export const visitPreviewReports: Scenario = async (app, inspectState) => {
   await inspectState('breakdown');
   await app.chooseOption('Package');
   await app.pressButton(/^Date range/);
-  await app.chooseOption('Custom');
+  await app.pressTab('Custom');
   await app.pickDate('From', '2026-12-24');
   await inspectState('breakdown-range');
   await app.pressButton('Done');

@@ -80,6 +80,22 @@ export const visitForms: Scenario = async (app, inspectState) => {
   await inspectState('alerts-denied');
   await app.pressButton(/^Emberwake/);
   await inspectState('alert-threshold');
+  await app.closeSheet();
+  await app.pressButton('Back');
+
+  await app.page.evaluate(() => {
+    // React logs each error that a boundary catches.
+    console.error = () => {};
+    window.browserHost.services.DatePicker = () => {
+      throw new Error('DatePicker failed to render');
+    };
+  });
+  await app.openSetting('Export CSV');
+  await app.pressTab('Custom');
+  await inspectState('export-without-rows');
+  await app.pressButton(/^From:/);
+  await app.expectText('This screen ran into a problem');
+  await inspectState('render-error');
 };
 
 /** A week with a very large day, a negative day, a zero and an unpublished today. */
@@ -138,7 +154,7 @@ export const visitExtremeFigures: Scenario = async (app, inspectState) => {
   await app.expectText('United States');
   await inspectState('breakdown');
   await app.pressButton(/^Date range/);
-  await app.chooseOption('Custom');
+  await app.pressTab('Custom');
   await app.pickDate('From', '2027-01-09');
   await app.pressButton('Done');
   await app.expectText('Valve has not published reports for this range.');

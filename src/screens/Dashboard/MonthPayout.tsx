@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { AppText, Caption } from '../../components/AppText/AppText';
+import { Card } from '../../components/Card/Card';
+import {
+  Explainable,
+  InfoIcon,
+} from '../../components/Explainable/Explainable';
+import { Figure } from '../../components/Figure/Figure';
+import { LabeledValue } from '../../components/LabeledValue/LabeledValue';
+import { hasRevenue } from '../../domain/dashboard';
+import { summarizeMonthToDate } from '../../domain/monthToDate';
+import { estimatePayout } from '../../domain/salesTotals';
+import { useAppSelector } from '../../store/hooks';
+import { selectCountedTotals, selectReportDates } from '../../store/selectors';
+import {
+  describeNotLoadedDays,
+  joinDetails,
+} from '../../utils/describeCoverage';
+import { EXPLANATIONS } from '../../utils/explanations';
+import { formatDate } from '../../utils/formatDates';
+import { formatMetric } from '../../utils/formatNumbers';
+
+export function MonthPayout(): ReactElement | null {
+  const games = [...useAppSelector(selectCountedTotals).values()];
+  const today = useAppSelector(selectReportDates).sales;
+  if (!games.some(hasRevenue)) {
+    return null;
+  }
+  const { totals, notLoadedDayCount } = summarizeMonthToDate(games, today);
+  return (
+    <Explainable explanation={EXPLANATIONS.payout}>
+      <Card>
+        <LabeledValue
+          value={
+            <Figure
+              text={formatMetric(totals && estimatePayout(totals), 'usd')}
+              isIncomplete={notLoadedDayCount > 0}
+            />
+          }>
+          <AppText variant="bodyStrong">
+            Estimated payout <InfoIcon />
+          </AppText>
+          <Caption>
+            {joinDetails(
+              `${formatDate(today, 'MMMM')} so far`,
+              describeNotLoadedDays(notLoadedDayCount) ?? 'before withholding',
+            )}
+          </Caption>
+        </LabeledValue>
+      </Card>
+    </Explainable>
+  );
+}
