@@ -24,6 +24,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Text grows with the system setting up to this size, so headlines still fit. */
 export const MAX_SCALED_FONT_SIZE = 40;
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar, segment or tooltip, which cannot grow with it. */
+export const COMPACT_FONT_SCALE = 1.3;
 
 /** An upper estimate for Commissioner's digits, in points at font scale 1. */
 export function estimateTextWidth(text: string, variant: TextVariant): number {

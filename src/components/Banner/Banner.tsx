@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { type Tone, TONES } from '../../styles/colors';
+import { SPACING } from '../../styles/measures';
 import { useColors } from '../../styles/theme';
 import { estimateTextWidth } from '../../styles/typography';
 import { AppText } from '../AppText/AppText';
@@ -37,7 +38,9 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   const textColor = tone === 'accent' ? 'text' : foreground;
   const inlineWidth =
-    useCardTextWidth() - estimateTextWidth(action?.label ?? '', 'body');
+    useCardTextWidth() -
+    SPACING.lg -
+    estimateTextWidth(action?.label ?? '', 'body');
   const isActionBelow =
     estimateTextWidth((title ?? '') + message, 'body') >
     MAX_INLINE_LINE_COUNT * inlineWidth;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { COMPACT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../AppText/AppText';
 import { useStyles } from './styles';
 
@@ -26,7 +27,7 @@ export function ChartTooltip({
             variant={index === 0 ? 'captionStrong' : 'caption'}
             color="onPrimary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {line}
           </AppText>
         ))}

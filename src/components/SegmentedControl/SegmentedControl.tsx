@@ -6,6 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { TRANSITION_MS } from '../../styles/measures';
+import { COMPACT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../AppText/AppText';
 import type { IconName } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
@@ -77,6 +78,7 @@ export function SegmentedControl<Value>({
             variant={isCompact ? 'captionStrong' : 'bodyStrong'}
             color={index === selectedIndex && !isCompact ? 'onPrimary' : 'text'}
             numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             adjustsFontSizeToFit>
             {option.label}
           </AppText>

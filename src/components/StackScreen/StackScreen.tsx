@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACING } from '../../styles/measures';
+import { COMPACT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { Row } from '../Layout/Layout';
@@ -30,7 +31,7 @@ export function StackScreen({
             variant="item"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.title}>
             {title}
           </AppText>

@@ -15,6 +15,7 @@ import { PRO_FEATURES, type ProFeature } from '../../domain/plan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { SPACING } from '../../styles/measures';
+import { COMPACT_FONT_SCALE } from '../../styles/typography';
 import { useStyles } from './styles';
 
 const FEATURES: Record<
@@ -93,7 +94,9 @@ export function PaywallLayout({
           <AppText role="heading" variant="title">
             Launchtally Pro
           </AppText>
-          <AppText color="headerTextSecondary" maxFontSizeMultiplier={1.4}>
+          <AppText
+            color="headerTextSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {feature ? FEATURES[feature].lead : 'All of this is yours.'}
           </AppText>
         </View>
