@@ -1,12 +1,18 @@
 import deburr from 'lodash/deburr';
 import orderBy from 'lodash/orderBy';
 import { calculateTrend } from './comparison';
-import type { TotalsByAppId } from './goalProgress';
 import { normalizeInput } from './input/normalizeInput';
 import { type Metric, METRICS } from './metrics';
 import { getRangeEndingOn, WEEK_DAY_COUNT } from './reportDates';
-import type { RangeSummary } from './reports';
-import type { DailyTotals, Game, ReportDates } from './types';
+import { type RangeSummary, SALES_REPORT, summarizeRange } from './reports';
+import type {
+  DailyTotals,
+  Game,
+  IsoDate,
+  ReportDates,
+  SalesTotals,
+  TotalsByAppId,
+} from './types';
 
 export type GameOrder = 'custom' | 'netSales' | 'wishlistAdds' | 'trend';
 export type LeadMetricId = 'net_usd' | 'wishlist_adds';
@@ -100,4 +106,16 @@ export function filterGamesByName(games: Game[], query: string): Game[] {
   return normalizedQuery === ''
     ? games
     : games.filter(game => normalizeName(game.name).includes(normalizedQuery));
+}
+
+/** Sales from the first of the month through `pacificDate`. */
+export function summarizeMonthToDate(
+  games: DailyTotals[],
+  pacificDate: IsoDate,
+): RangeSummary<SalesTotals> {
+  const startDate = pacificDate.replace(/\d\d$/, '01');
+  return summarizeRange(SALES_REPORT, games, {
+    startDate,
+    endDate: pacificDate,
+  });
 }

@@ -1,4 +1,4 @@
-import { listGoalGames, type TotalsByAppId } from './goalProgress';
+import { listGoalGames } from './goalProgress';
 import { METRICS } from './metrics';
 import {
   addDays,
@@ -7,7 +7,7 @@ import {
   getRangeEndingOn,
   WEEK_DAY_COUNT,
 } from './reportDates';
-import type { Goal, IsoDate, ReportDates } from './types';
+import type { Goal, IsoDate, ReportDates, TotalsByAppId } from './types';
 
 /** A projection further ahead than this carries no information. */
 const MAX_PROJECTION_DAY_COUNT = 10 * 365;

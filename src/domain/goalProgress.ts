@@ -15,10 +15,8 @@ import type {
   IsoDate,
   PrunedSubtotal,
   ReportDates,
+  TotalsByAppId,
 } from './types';
-
-/** The games that a goal can count, by App ID. */
-export type TotalsByAppId = ReadonlyMap<number, DailyTotals>;
 
 export interface GoalProgress {
   value: number;

@@ -1,8 +1,9 @@
 import { DAY_MS } from '../config/durations';
-import { addDays, getDayEndTime } from './reportDates';
+import { addDays, getDayEndTime, listDates } from './reportDates';
 import { ZERO_SALES_TOTALS } from './salesTotals';
 import type {
   DailyTotals,
+  DateRange,
   IsoDate,
   ReportDay,
   ReportedDay,
@@ -104,4 +105,13 @@ export function getSalesDay(
   const startsAfterRequest =
     getDayEndTime(addDays(date, -1), 'sales') > changedDatesFetchedAt;
   return { date, status: startsAfterRequest ? 'notLoaded' : 'unpublished' };
+}
+
+/** False when Valve sent nothing for the range, even if its days count as zeros. */
+export function hasReportsInRange(
+  game: DailyTotals,
+  report: ReportKind,
+  range: DateRange,
+): boolean {
+  return listDates(range).some(date => game[report].days[date]?.totals);
 }

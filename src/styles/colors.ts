@@ -111,3 +111,9 @@ export const ARTWORK_COLORS = {
   darkGreen: '#1E3D2F',
   green: '#5FA85A',
 };
+export function getSignColor(value: number | null): ColorName {
+  if (!value) {
+    return 'text';
+  }
+  return value > 0 ? 'positive' : 'negative';
+}

@@ -1,6 +1,6 @@
 import { calculatePositivePct } from '../domain/reviewLabels';
 import type { ReleaseState, StoreSnapshot } from '../domain/types';
-import { joinDetails } from './describeCoverage';
+import { joinDetails } from './formatText';
 
 /** Null until the store has answered. */
 export function describeReleaseState({

@@ -68,6 +68,11 @@ export function formatMetric(value: number | null, unit: MetricUnit): string {
   return unit === 'usd' ? formatHeadlineUsd(value) : formatCount(value);
 }
 
+/** For tables, where money keeps its cents. */
+export function formatExactMetric(value: number, unit: MetricUnit): string {
+  return unit === 'usd' ? formatUsd(value) : formatCount(value);
+}
+
 /** Prefixes a formatted figure with + unless it is negative, zero or missing. */
 export function addPlusSign(formattedValue: string): string {
   const isPositive =

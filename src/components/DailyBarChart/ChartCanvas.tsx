@@ -16,7 +16,7 @@ import {
 import { type ColorName, TONES } from '../../styles/colors';
 import { CHART_ENTRY_MS, TODAY_OPACITY } from '../../styles/measures';
 import { useColors } from '../../styles/theme';
-import { EVENT_STYLES } from '../EventIcon/EventIcon';
+import { EVENT_STYLES } from '../EventIcon/eventStyles';
 import {
   CHART_HEIGHT,
   type ChartDay,

@@ -6,7 +6,7 @@ import { TONES } from '../../styles/colors';
 import { SPACING } from '../../styles/measures';
 import { formatDate, formatShortDate } from '../../utils/formatDates';
 import { AppText, Caption } from '../AppText/AppText';
-import { EVENT_STYLES } from '../EventIcon/EventIcon';
+import { EVENT_STYLES } from '../EventIcon/eventStyles';
 import { Icon } from '../Icon/Icon';
 import { type ChartDay, type ChartLayout, MARKER_RADIUS } from './chartLayout';
 import { type EventMarker, getMarkerTone } from './eventMarkers';

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorName, TONES } from '../../styles/colors';
-import { DAY_STATUS_LABELS, joinDetails } from '../../utils/describeCoverage';
+import { DAY_STATUS_LABELS } from '../../utils/describeCoverage';
 import { formatDateRange } from '../../utils/formatDates';
+import { joinDetails } from '../../utils/formatText';
 import { Caption } from '../AppText/AppText';
-import { EVENT_STYLES } from '../EventIcon/EventIcon';
+import { EVENT_STYLES } from '../EventIcon/eventStyles';
 import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import type { ChartDay } from './chartLayout';

@@ -6,7 +6,7 @@ import {
 } from '../../domain/reportDates';
 import type { DateRange, GameEvent } from '../../domain/types';
 import type { Tone } from '../../styles/colors';
-import { EVENT_STYLES } from '../EventIcon/EventIcon';
+import { EVENT_STYLES } from '../EventIcon/eventStyles';
 import { type ChartLayout, MARKER_RADIUS } from './chartLayout';
 
 /** An event's first and last day on the chart. */

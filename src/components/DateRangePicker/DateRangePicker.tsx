@@ -1,40 +1,21 @@
 import type { ReactElement } from 'react';
-import { RETENTION_DAY_COUNT } from '../../config/limits';
+import {
+  PRESET_DAY_COUNTS,
+  type RangeSelection,
+  resolveRange,
+} from '../../domain/rangeSelection';
 import {
   getEarlierDate,
   getLaterDate,
-  getRangeEndingOn,
   getRetentionRange,
 } from '../../domain/reportDates';
-import type { DateRange, IsoDate } from '../../domain/types';
+import type { IsoDate } from '../../domain/types';
 import { DateField } from '../DateField/DateField';
 import { Pair } from '../Pair/Pair';
 import {
   type Option,
   SegmentedControl,
 } from '../SegmentedControl/SegmentedControl';
-
-export const PRESET_DAY_COUNTS = [7, 30, RETENTION_DAY_COUNT];
-
-/** A count of days ending today, or fixed dates. */
-export type RangeSelection = number | DateRange;
-
-/** Clamps fixed dates to retention, which differs between the two reports. */
-export function resolveRange(
-  selection: RangeSelection,
-  today: IsoDate,
-): DateRange {
-  if (typeof selection === 'number') {
-    return getRangeEndingOn(today, selection);
-  }
-  const { startDate } = getRetentionRange(today);
-  const clampDate = (date: IsoDate): IsoDate =>
-    getEarlierDate(getLaterDate(date, startDate), today);
-  return {
-    startDate: clampDate(selection.startDate),
-    endDate: clampDate(selection.endDate),
-  };
-}
 
 const OPTIONS: Option<number | 'custom'>[] = [
   ...PRESET_DAY_COUNTS.map(dayCount => ({

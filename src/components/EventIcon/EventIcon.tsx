@@ -1,21 +1,7 @@
 import type { ReactElement } from 'react';
 import type { EventType } from '../../domain/types';
-import type { Tone } from '../../styles/colors';
-import type { IconName } from '../Icon/Icon';
 import { IconBadge } from '../IconBadge/IconBadge';
-
-export const EVENT_STYLES: Record<
-  EventType,
-  { label: string; icon: IconName; tone: Tone }
-> = {
-  announcement: { label: 'Announcement', icon: 'bullhorn', tone: 'negative' },
-  press: { label: 'Press', icon: 'newspaper', tone: 'plain' },
-  demo: { label: 'Demo', icon: 'gamepad', tone: 'accent' },
-  festival: { label: 'Festival', icon: 'star', tone: 'warning' },
-  discount: { label: 'Discount', icon: 'tag', tone: 'positive' },
-  release: { label: 'Release', icon: 'rocket', tone: 'positive' },
-  update: { label: 'Update', icon: 'wrench', tone: 'accent' },
-};
+import { EVENT_STYLES } from './eventStyles';
 
 export function EventIcon({ type }: { type: EventType }): ReactElement {
   const { icon, tone } = EVENT_STYLES[type];

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsChecking } from '../../store/selectors';
-import type { ColorName } from '../../styles/colors';
 import { estimateTextWidth } from '../../styles/typography';
 import { AppText, type AppTextProps } from '../AppText/AppText';
 import { Shimmer } from '../Shimmer/Shimmer';
@@ -39,11 +38,4 @@ export function Figure({
       {text}
     </AppText>
   );
-}
-
-export function getSignColor(value: number | null): ColorName {
-  if (!value) {
-    return 'text';
-  }
-  return value > 0 ? 'positive' : 'negative';
 }

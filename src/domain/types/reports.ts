@@ -120,6 +120,8 @@ export interface DailyTotals {
   isOutsideAccount: boolean;
 }
 
+export type TotalsByAppId = ReadonlyMap<number, DailyTotals>;
+
 /**
  * A day as screens show it. Only a `reported` day has a value. `isComplete`
  * means that the value was fetched or confirmed after the day ended.

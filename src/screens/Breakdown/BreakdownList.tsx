@@ -9,18 +9,16 @@ import { LoadingCard } from '../../components/LoadingCard/LoadingCard';
 import { ScreenList } from '../../components/Screen/Screen';
 import type { BreakdownRow, Grouping } from '../../domain/breakdown';
 import { OTHER_LABEL } from '../../domain/dimensionLabels';
-import { hasReportsInRange } from '../../domain/hasReportsInRange';
 import { METRICS } from '../../domain/metrics';
+import { hasReportsInRange } from '../../domain/reportDays';
 import { useManualCheck } from '../../hooks/useManualCheck';
 import type { BreakdownRequest } from '../../services/reports/buildBreakdown';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyTotals } from '../../store/selectors';
-import {
-  describeNotLoadedDays,
-  joinDetails,
-} from '../../utils/describeCoverage';
+import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatMetric, formatQuantity } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 import { DIMENSION_LABELS } from './groupingOptions';
 import { RankedRow } from './RankedRow';

@@ -7,10 +7,6 @@ import {
 import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
 import {
-  type RangeSelection,
-  resolveRange,
-} from '../../components/DateRangePicker/DateRangePicker';
-import {
   type Option,
   SegmentedControl,
 } from '../../components/SegmentedControl/SegmentedControl';
@@ -18,11 +14,12 @@ import { Select } from '../../components/Select/Select';
 import { StackScreen } from '../../components/StackScreen/StackScreen';
 import type { Dimension } from '../../domain/breakdown';
 import type { MetricId } from '../../domain/metrics';
+import { type RangeSelection, resolveRange } from '../../domain/rangeSelection';
 import type { ReportKind } from '../../domain/types';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectGame, selectReportDates } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
+import { joinDetails } from '../../utils/formatText';
 import { BreakdownList } from './BreakdownList';
 import {
   listDimensionOptions,

@@ -1,14 +1,12 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button/Button';
-import {
-  DateRangePicker,
-  resolveRange,
-} from '../../components/DateRangePicker/DateRangePicker';
+import { DateRangePicker } from '../../components/DateRangePicker/DateRangePicker';
 import { PillButton } from '../../components/PillButton/PillButton';
 import { Sheet } from '../../components/Sheet/Sheet';
+import { resolveRange } from '../../domain/rangeSelection';
 import type { ReportKind } from '../../domain/types';
-import { joinDetails } from '../../utils/describeCoverage';
 import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
+import { joinDetails } from '../../utils/formatText';
 
 interface RangeButtonProps extends ComponentProps<typeof DateRangePicker> {
   report: ReportKind;

@@ -8,8 +8,11 @@ import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import type { BreakdownRow, Grouping } from '../../domain/breakdown';
 import { OTHER_LABEL } from '../../domain/dimensionLabels';
 import { METRICS } from '../../domain/metrics';
-import { formatExactMetric } from '../../utils/formatExactMetric';
-import { formatPercent, NO_VALUE } from '../../utils/formatNumbers';
+import {
+  formatExactMetric,
+  formatPercent,
+  NO_VALUE,
+} from '../../utils/formatNumbers';
 import { useStyles } from './styles';
 
 interface RankedRowProps {

@@ -24,8 +24,8 @@ import {
   selectDailyTotals,
   selectGames,
 } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
 import { formatQuantity } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { SALES_FIGURES, WISHLIST_FIGURES } from './comparedFigures';
 import { ComparisonSection } from './ComparisonSection';
 

@@ -9,8 +9,11 @@ import { calculateRefundRate, estimatePayout } from '../../domain/salesTotals';
 import type { SalesTotals, WishlistTotals } from '../../domain/types';
 import { describeRefundCounts } from '../../utils/describeRefundCounts';
 import { type Explanation, EXPLANATIONS } from '../../utils/explanations';
-import { formatExactMetric } from '../../utils/formatExactMetric';
-import { formatPercent, formatTenths } from '../../utils/formatNumbers';
+import {
+  formatExactMetric,
+  formatPercent,
+  formatTenths,
+} from '../../utils/formatNumbers';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 
 export interface ComparedFigure<Totals> {

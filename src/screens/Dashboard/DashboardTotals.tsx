@@ -22,11 +22,10 @@ import { estimateTextWidth } from '../../styles/typography';
 import {
   DAY_STATUS_LABELS,
   describeNotLoadedDays,
-  joinDetails,
-  preventLineBreaks,
 } from '../../utils/describeCoverage';
 import { DAY_KIND_LABELS } from '../../utils/formatDates';
 import { formatMetric, NO_VALUE } from '../../utils/formatNumbers';
+import { joinDetails, preventLineBreaks } from '../../utils/formatText';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 import { MonthPayout } from './MonthPayout';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Caption } from '../../components/AppText/AppText';
-import { Figure, getSignColor } from '../../components/Figure/Figure';
+import { Figure } from '../../components/Figure/Figure';
 import { Row } from '../../components/Layout/Layout';
 import { summarizeLastWeek } from '../../domain/dashboard';
 import { METRICS } from '../../domain/metrics';
@@ -14,6 +14,7 @@ import {
   selectStoreSnapshot,
 } from '../../store/selectors';
 import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
+import { getSignColor } from '../../styles/colors';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import {
   addPlusSign,

@@ -7,18 +7,15 @@ import {
 } from '../../components/Explainable/Explainable';
 import { Figure } from '../../components/Figure/Figure';
 import { LabeledValue } from '../../components/LabeledValue/LabeledValue';
-import { hasRevenue } from '../../domain/dashboard';
-import { summarizeMonthToDate } from '../../domain/monthToDate';
+import { hasRevenue, summarizeMonthToDate } from '../../domain/dashboard';
 import { estimatePayout } from '../../domain/salesTotals';
 import { useAppSelector } from '../../store/hooks';
 import { selectCountedTotals, selectReportDates } from '../../store/selectors';
-import {
-  describeNotLoadedDays,
-  joinDetails,
-} from '../../utils/describeCoverage';
+import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { formatDate } from '../../utils/formatDates';
 import { formatMetric } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 
 export function MonthPayout(): ReactElement | null {
   const games = [...useAppSelector(selectCountedTotals).values()];

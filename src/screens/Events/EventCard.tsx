@@ -2,15 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
 import { Card } from '../../components/Card/Card';
-import { EVENT_STYLES, EventIcon } from '../../components/EventIcon/EventIcon';
+import { EventIcon } from '../../components/EventIcon/EventIcon';
+import { EVENT_STYLES } from '../../components/EventIcon/eventStyles';
 import { LabeledValue } from '../../components/LabeledValue/LabeledValue';
 import { Column, Row } from '../../components/Layout/Layout';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { countDaysBetween } from '../../domain/reportDates';
 import type { GameEvent, IsoDate } from '../../domain/types';
-import { joinDetails } from '../../utils/describeCoverage';
 import { formatNearbyDate } from '../../utils/formatDates';
 import { formatQuantity } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { EventLiftPanel } from './EventLiftPanel';
 import { styles } from './styles';
 

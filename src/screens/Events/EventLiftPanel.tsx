@@ -7,7 +7,6 @@ import {
   Explainable,
   InfoIcon,
 } from '../../components/Explainable/Explainable';
-import { getSignColor } from '../../components/Figure/Figure';
 import { Row } from '../../components/Layout/Layout';
 import { hasRevenue, type LeadMetricId } from '../../domain/dashboard';
 import {
@@ -23,7 +22,7 @@ import {
   selectEvents,
   selectReportDates,
 } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
+import { getSignColor } from '../../styles/colors';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { DAY_KIND_LABELS } from '../../utils/formatDates';
 import {
@@ -33,6 +32,7 @@ import {
   formatTenths,
   NO_VALUE,
 } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 import { styles } from './styles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
 import { DateField } from '../../components/DateField/DateField';
-import { EVENT_STYLES } from '../../components/EventIcon/EventIcon';
+import { EVENT_STYLES } from '../../components/EventIcon/eventStyles';
 import { FormSheet } from '../../components/FormSheet/FormSheet';
 import { Pair } from '../../components/Pair/Pair';
 import { TextField } from '../../components/TextField/TextField';

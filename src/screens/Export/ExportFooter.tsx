@@ -18,11 +18,11 @@ import { shareCsv } from '../../store/thunks/reports';
 import {
   describeNotLoadedDays,
   EMPTY_RANGE_MESSAGE,
-  joinDetails,
 } from '../../utils/describeCoverage';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
 import { formatQuantity } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 
 export function ExportFooter({
   request,

@@ -2,11 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { RowGroup } from '../../components/Card/Card';
 import { ChoiceRow } from '../../components/ChoiceRow/ChoiceRow';
-import {
-  DateRangePicker,
-  type RangeSelection,
-  resolveRange,
-} from '../../components/DateRangePicker/DateRangePicker';
+import { DateRangePicker } from '../../components/DateRangePicker/DateRangePicker';
 import { Column } from '../../components/Layout/Layout';
 import { NoGamesState } from '../../components/NoGamesState/NoGamesState';
 import { ScreenScroll } from '../../components/Screen/Screen';
@@ -16,6 +12,7 @@ import {
   EXPORT_TYPES,
   type ExportType,
 } from '../../domain/csv/csvRows';
+import { type RangeSelection, resolveRange } from '../../domain/rangeSelection';
 import { WEEK_DAY_COUNT } from '../../domain/reportDates';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';

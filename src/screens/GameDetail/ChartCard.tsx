@@ -6,13 +6,13 @@ import { Card } from '../../components/Card/Card';
 import type { ChartDay } from '../../components/DailyBarChart/chartLayout';
 import type { Series } from '../../components/DailyBarChart/ChartLegend';
 import { DailyBarChart } from '../../components/DailyBarChart/DailyBarChart';
-import { PRESET_DAY_COUNTS } from '../../components/DateRangePicker/DateRangePicker';
 import { Row } from '../../components/Layout/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { TrendButton } from '../../components/TrendButton/TrendButton';
 import { calculateTrend } from '../../domain/comparison';
 import type { LeadMetricId } from '../../domain/dashboard';
 import { METRICS } from '../../domain/metrics';
+import { PRESET_DAY_COUNTS } from '../../domain/rangeSelection';
 import { getRangeEndingOn } from '../../domain/reportDates';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -21,13 +21,10 @@ import {
   selectHasProFeatures,
   selectReportDates,
 } from '../../store/selectors';
-import {
-  describeNotLoadedDays,
-  joinDetails,
-  preventLineBreaks,
-} from '../../utils/describeCoverage';
+import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
 import { formatMetric } from '../../utils/formatNumbers';
+import { joinDetails, preventLineBreaks } from '../../utils/formatText';
 import { METRIC_LABELS } from '../../utils/metricLabels';
 import { styles } from './styles';
 

@@ -16,8 +16,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { useAppSelector } from '../../store/hooks';
 import { selectStoreSnapshot } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
 import { describeReleaseState } from '../../utils/describeStoreData';
+import { joinDetails } from '../../utils/formatText';
 
 export type Segment = ReportKind | 'store' | 'news';
 

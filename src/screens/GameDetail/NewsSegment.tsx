@@ -2,20 +2,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { RowGroup } from '../../components/Card/Card';
-import { NotLoadedState } from '../../components/EmptyRange/EmptyRange';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Icon } from '../../components/Icon/Icon';
 import { Column } from '../../components/Layout/Layout';
+import { NotLoadedState } from '../../components/NotLoadedState/NotLoadedState';
 import { ScreenScroll } from '../../components/Screen/Screen';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { getLocalDate } from '../../domain/reportDates';
 import type { NewsItem } from '../../domain/types';
-import { isWebUrl, useLinkOpener } from '../../hooks/useLinkOpener';
+import { useLinkOpener } from '../../hooks/useLinkOpener';
 import { useAppSelector } from '../../store/hooks';
 import { selectStoreSnapshot } from '../../store/selectors';
 import { formatLongDate } from '../../utils/formatDates';
 import { GameBanners } from './GameBanners';
 import { styles } from './styles';
+
+/** A URL from Valve is untrusted, and another scheme could launch any app. */
+function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
 
 function NewsRow({ item }: { item: NewsItem }): ReactElement {
   const openLink = useLinkOpener();

@@ -21,16 +21,17 @@ import {
   selectReportDates,
 } from '../../store/selectors';
 import type { GoalFigures } from '../../store/selectors/goals';
-import {
-  joinDetails,
-  OUTSIDE_ACCOUNT_MESSAGE,
-} from '../../utils/describeCoverage';
+import { OUTSIDE_ACCOUNT_MESSAGE } from '../../utils/describeCoverage';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { formatNearbyDate } from '../../utils/formatDates';
 import { formatMetric } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { METRIC_LABELS } from '../../utils/metricLabels';
-import { describeMissingDays, describePace } from './describeGoal';
-import { formatTarget } from './goalForm';
+import {
+  describeMissingDays,
+  describePace,
+  formatTarget,
+} from './describeGoal';
 import { styles } from './styles';
 
 const STATUS_BADGES: Record<GoalStatus, BadgeProps | null> = {

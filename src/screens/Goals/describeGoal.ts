@@ -3,13 +3,14 @@ import type { GoalPace } from '../../domain/goalPace';
 import type { GoalProgress } from '../../domain/goalProgress';
 import { METRICS, type MetricUnit } from '../../domain/metrics';
 import { MONEY_PER_USD } from '../../domain/money';
-import type { IsoDate } from '../../domain/types';
+import type { Goal, IsoDate } from '../../domain/types';
 import type { GoalFigures } from '../../store/selectors/goals';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { formatNearbyDate, formatShortDate } from '../../utils/formatDates';
 import {
   formatMetric,
   formatTenths,
+  formatUsd,
   NO_VALUE,
 } from '../../utils/formatNumbers';
 
@@ -83,4 +84,12 @@ export function describeMissingDays({
   return hasUnfetchableDays
     ? `Some days older than ${RETENTION_DAY_COUNT} days can no longer be loaded, so the true figure may differ.`
     : describeNotLoadedDays(notLoadedDayCount);
+}
+
+/** Unlike a headline figure, a target keeps its cents. */
+export function formatTarget({ metric, target }: Goal): string {
+  const { unit } = METRICS[metric];
+  return unit === 'usd' && target % MONEY_PER_USD !== 0
+    ? formatUsd(target)
+    : formatMetric(target, unit);
 }

@@ -1,23 +1,14 @@
 import { parsePositiveAmount } from '../../domain/input/parseAmount';
 import { METRICS } from '../../domain/metrics';
-import { MONEY_PER_USD } from '../../domain/money';
 import type { Goal, ReportDates } from '../../domain/types';
 import type { FormResult } from '../../hooks/useSheetForm';
 import type { GoalDraft } from '../../store/thunks/goals';
 import { describeAmountProblem } from '../../utils/fieldParsers';
 import { DAY_KIND_LABELS, formatShortDate } from '../../utils/formatDates';
-import { formatMetric, formatUsd } from '../../utils/formatNumbers';
+import { formatTarget } from './describeGoal';
 
 export interface GoalFormValues extends Omit<GoalDraft, 'target'> {
   targetText: string;
-}
-
-/** Unlike a headline figure, a target keeps its cents. */
-export function formatTarget({ metric, target }: Goal): string {
-  const { unit } = METRICS[metric];
-  return unit === 'usd' && target % MONEY_PER_USD !== 0
-    ? formatUsd(target)
-    : formatMetric(target, unit);
 }
 
 export function getInitialValues(goal: Goal | undefined): GoalFormValues {

@@ -8,8 +8,8 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import { selectEntitlement } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
 import { formatLongDate } from '../../utils/formatDates';
+import { joinDetails } from '../../utils/formatText';
 import { PaywallFooter } from './PaywallLayout';
 
 function describePeriod(

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { RowGroup } from '../../components/Card/Card';
 import { InfoRow } from '../../components/InfoRow/InfoRow';
@@ -45,17 +45,5 @@ export function Paywall({
       {isPreview && <PreviewOffer />}
       {!isPreview && (hasProFeatures ? <CurrentPlan /> : <PlanOffer />)}
     </PaywallLayout>
-  );
-}
-
-/** Shows the Paywall in place of a paid screen, which appears after a purchase. */
-export function ProGate({
-  feature,
-  children,
-}: PropsWithChildren<{ feature: ProFeature }>): ReactNode {
-  return useAppSelector(selectHasProFeatures) ? (
-    children
-  ) : (
-    <Paywall feature={feature} />
   );
 }

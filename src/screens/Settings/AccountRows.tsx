@@ -13,7 +13,7 @@ import {
   selectPlanLimits,
   selectSettings,
 } from '../../store/selectors';
-import { joinDetails } from '../../utils/describeCoverage';
+import { joinDetails } from '../../utils/formatText';
 
 function KeyBadge(): ReactElement {
   const { hasOwnKey } = usePreviewMode();

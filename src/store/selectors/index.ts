@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { TotalsByAppId } from '../../domain/goalProgress';
 import {
   getPlanLimits,
   listActiveGames,
@@ -16,6 +15,7 @@ import type {
   ReportDates,
   Settings,
   StoreSnapshot,
+  TotalsByAppId,
 } from '../../domain/types';
 import type { RootState } from '../types';
 
