@@ -72,9 +72,12 @@ export function DailyBarChart({
       : [];
   }
 
-  function moveSelection(step: number): void {
-    setSelectedIndex(
-      index => ((index ?? 0) + step + days.length) % days.length,
+  function moveSelection(step: 1 | -1): void {
+    const initialIndex = step === 1 ? 0 : days.length - 1;
+    setSelectedIndex(index =>
+      index === null
+        ? initialIndex
+        : (index + step + days.length) % days.length,
     );
   }
 

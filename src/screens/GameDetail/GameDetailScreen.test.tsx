@@ -4,10 +4,11 @@ import {
   pressButton,
   pressControl,
   renderCheckedApp,
+  settleApp,
   typeText,
 } from '../../../test/appDriver';
 import { FAULT_RESPONSES } from '../../../test/valve/faults';
-import { APP_ID } from '../../../test/valve/ScriptedAccount';
+import { APP_ID, OTHER_APP_ID } from '../../../test/valve/ScriptedAccount';
 
 async function openSegment(name) {
   await pressButton('First Game');
@@ -43,6 +44,20 @@ describe('Wishlist', () => {
     ]);
   });
 
+  it('starts on the first day for the screen reader action Next day', async () => {
+    await renderCheckedApp(({ account }) =>
+      account.setWishlist('2027-01-03', [{ adds: 5 }]),
+    );
+    await openSegment('Wishlist');
+    const chart = getControl('img', /^Bar chart/);
+
+    fireEvent(chart, 'accessibilityAction', {
+      nativeEvent: { actionName: 'next' },
+    });
+
+    expect(chart.props['aria-label']).toBe('Jan 3 · 5 adds');
+  });
+
   it('offers 90 days when Valve has published nothing for 7', async () => {
     await renderCheckedApp(({ account }) =>
       account.setWishlist('2026-11-01', [{ adds: 40 }]),
@@ -70,6 +85,21 @@ describe('Wishlist', () => {
     await pressButton('Save');
 
     expect(screen.getByText('1,034')).toBeVisible();
+  });
+
+  it('closes the form for one game’s total when a widget opens another game', async () => {
+    const phone = await renderCheckedApp(() => {}, {
+      appIds: [APP_ID, OTHER_APP_ID],
+    });
+    await openSegment('Wishlist');
+    await pressButton(/^Total wishlists/);
+    await typeText('Total through Jan 8 (GMT)', '1,000');
+
+    await settleApp(() =>
+      phone.services.widget.pressListeners.emitValue(OTHER_APP_ID),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   it('opens Compare on complete days from the trend', async () => {

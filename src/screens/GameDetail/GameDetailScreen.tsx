@@ -41,8 +41,10 @@ export function GameDetailScreen({
     );
   }
   const SegmentContent = SEGMENTS[segment];
+  // An alert or a widget can change appId while a form is open. The key closes
+  // that form, which would otherwise save its text to the other game.
   return (
-    <Screen>
+    <Screen key={appId}>
       <GameHeader game={game} segment={segment} onSegmentChange={setSegment} />
       <SegmentContent
         appId={appId}
