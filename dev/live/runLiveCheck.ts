@@ -30,19 +30,20 @@ import {
   describeCheckFailure,
   describeStoredCounts,
 } from '../../src/utils/describeCheckRun';
+import { OUTSIDE_ACCOUNT_MESSAGE } from '../../src/utils/describeCoverage';
 import { describeError, ERROR_MESSAGES } from '../../src/utils/errorMessages';
 import { createFakeServices } from '../createFakeServices';
 import type { FileStorage } from './FileStorage';
 import type { LiveCheckOptions } from './parseOptions';
 
-export interface LiveCheckEnvironment {
+interface LiveCheckEnvironment {
   httpAdapter: AxiosAdapter;
   storage: FileStorage;
   clock: Clock;
   printMessage(message: string): void;
 }
 
-export interface LiveCheckResult {
+interface LiveCheckResult {
   csvText: string;
   exitCode: number;
 }
@@ -95,7 +96,7 @@ async function addMissingGames(
   );
   const queue = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
   const candidates: (GameCandidate | null)[] = [];
-  // The first lookup goes alone, because Valve penalizes every 403 of a wrong key.
+  // One lookup precedes the rest, because Valve penalizes every 403 of a wrong key.
   for (const batch of [missingAppIds.slice(0, 1), missingAppIds.slice(1)]) {
     const batchCandidates = await queue
       .map(batch, appId => lookUpReadableGame(store, appId))
@@ -129,7 +130,7 @@ async function checkGames(
       selectDailyTotals(state, appId).isOutsideAccount,
   );
   refusedAppIds.forEach(appId =>
-    printMessage(`App ${appId}: Not in this partner account`),
+    printMessage(`App ${appId}: ${OUTSIDE_ACCOUNT_MESSAGE}`),
   );
   return run && refusedAppIds.length === 0 ? run.status : 'failed';
 }

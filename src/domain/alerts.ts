@@ -3,7 +3,7 @@ import { addDays } from './reportDates';
 import { isReported } from './reportDays';
 import type { DailyTotals, Game, IsoDate } from './types';
 
-export interface WishlistAlert {
+interface WishlistAlert {
   gmtDate: IsoDate;
   adds: number;
   threshold: number;

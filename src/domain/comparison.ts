@@ -15,7 +15,7 @@ export interface Comparison<Totals> {
   prior: RangeSummary<Totals>;
 }
 
-export interface Change {
+interface Change {
   absolute: number;
   /** Null when the prior value is zero. */
   percent: number | null;

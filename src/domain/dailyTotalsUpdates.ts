@@ -10,7 +10,7 @@ import type {
   WishlistTotals,
 } from './types';
 
-export interface ChangedDatesUpdate {
+interface ChangedDatesUpdate {
   /** The `highwatermark` parameter of the request. */
   requestedWatermark: string;
   highWatermark: string;

@@ -36,7 +36,7 @@ export function hasRevenue({ sales }: DailyTotals): boolean {
   );
 }
 
-/** Wishlists lead for games that would otherwise lead with $0. */
+/** The headline metric: wishlist adds when net sales would be $0. */
 export function chooseLeadMetric(
   games: DailyTotals[],
   salesWeek: RangeSummary<number>,

@@ -6,7 +6,7 @@ import { isComplete, listReportedValues } from './reportDays';
 import type { DailyTotals, DateRange, GameEvent, IsoDate } from './types';
 
 /** The days measured for an event without an end date. */
-export const DEFAULT_LIFT_DAY_COUNT = 3;
+const DEFAULT_LIFT_DAY_COUNT = 3;
 
 export interface EventLift {
   /** The total over the complete days, minus `baselineMedian` for each. */
@@ -17,7 +17,7 @@ export interface EventLift {
   completeDayCount: number;
 }
 
-export function getLiftRange(event: GameEvent): DateRange {
+function getLiftRange(event: GameEvent): DateRange {
   return {
     startDate: event.date,
     endDate: event.endDate ?? addDays(event.date, DEFAULT_LIFT_DAY_COUNT - 1),

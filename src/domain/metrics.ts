@@ -41,7 +41,7 @@ export interface ReportMetric<Totals> extends Metric {
   getValue(totals: Totals): number;
 }
 
-export interface SalesMetric extends ReportMetric<SalesTotals> {
+interface SalesMetric extends ReportMetric<SalesTotals> {
   getRowValue(row: SalesRow): number;
 }
 

@@ -35,7 +35,7 @@ const PRO_LIMITS: PlanLimits = {
   hasProFeatures: true,
 };
 
-/** Ignores `expiresAt`, so that a phone that cannot reach its store keeps Pro. */
+/** Ignores `expiresAt`, so that a phone that cannot reach its app store keeps Pro. */
 export function getPlanLimits(entitlement: Entitlement): PlanLimits {
   return entitlement.isPro ? PRO_LIMITS : FREE_LIMITS;
 }

@@ -4,7 +4,6 @@ import {
   getDayEndTime,
   getReportDates,
   getRetentionRange,
-  isInRange,
   listDates,
 } from './reportDates';
 
@@ -56,17 +55,6 @@ it('retains the 90 days that end today', () => {
     startDate: '2026-10-12',
     endDate: '2027-01-09',
   });
-});
-
-it.each([
-  ['2027-01-02', false],
-  ['2027-01-03', true],
-  ['2027-01-09', true],
-  ['2027-01-10', false],
-])('includes both bounds in a range: %s gives %p', (date, expected) => {
-  expect(
-    isInRange(date, { startDate: '2027-01-03', endDate: '2027-01-09' }),
-  ).toBe(expected);
 });
 
 describe('listDates', () => {

@@ -18,7 +18,7 @@ const TIME_ZONES: Record<ReportKind, string> = {
 };
 
 /** lodash's `memoize` takes five times as long per call without a JIT. */
-function memoize<Input, Output>(
+function memoizeConversion<Input, Output>(
   convertInput: (input: Input) => Output,
 ): (input: Input) => Output {
   const outputs = new Map<Input, Output>();
@@ -34,17 +34,17 @@ function memoize<Input, Output>(
 
 // One screen can need thousands of conversions of the same 90 dates. These avoid
 // moment's parser, which takes about 50 µs per date without a JIT.
-const convertToEpochDay = memoize(
+const convertToEpochDay = memoizeConversion(
   (date: IsoDate): number => Date.parse(`${date}T00:00:00Z`) / DAY_MS,
 );
-const convertToIsoDate = memoize(
+const convertToIsoDate = memoizeConversion(
   (epochDay: number): IsoDate =>
     new Date(epochDay * DAY_MS).toISOString().slice(0, ISO_DATE_FORMAT.length),
 );
-const getGmtEndTime = memoize(
+const getGmtEndTime = memoizeConversion(
   (date: IsoDate): Timestamp => (convertToEpochDay(date) + 1) * DAY_MS,
 );
-const getPacificEndTime = memoize((date: IsoDate): Timestamp => {
+const getPacificEndTime = memoizeConversion((date: IsoDate): Timestamp => {
   const zone = moment.tz.zone(TIME_ZONES.sales);
   if (!zone) {
     throw new Error(`moment-timezone has no data for ${TIME_ZONES.sales}`);
@@ -100,10 +100,6 @@ export function getRangeEndingOn(
 
 export function getRetentionRange(today: IsoDate): DateRange {
   return getRangeEndingOn(today, RETENTION_DAY_COUNT);
-}
-
-export function isInRange(date: IsoDate, range: DateRange): boolean {
-  return date >= range.startDate && date <= range.endDate;
 }
 
 /** Oldest first. Empty when `endDate` precedes `startDate`. */

@@ -39,6 +39,10 @@ export function isComplete<Value>(day: ReportDay<Value>): boolean {
   return isReported(day) && day.isComplete;
 }
 
+export function getReportedValue<Value>(day: ReportDay<Value>): Value | null {
+  return isReported(day) ? day.value : null;
+}
+
 export function listReportedValues<Value>(days: ReportDay<Value>[]): Value[] {
   return days.filter(isReported).map(day => day.value);
 }

@@ -96,7 +96,7 @@ export function summarizeRange<Totals>(
 }
 
 /** One date across `games`. It is not loaded until every game's day is. */
-export function getCombinedDay<Totals>(
+function getCombinedDay<Totals>(
   report: Report<Totals>,
   games: DailyTotals[],
   date: IsoDate,

@@ -3,16 +3,23 @@ import type { ReviewSummary } from './types';
 
 type ReviewCounts = Pick<ReviewSummary, 'positive' | 'negative'>;
 
+export const MIN_MIXED_PCT = 40;
+export const MIN_MOSTLY_POSITIVE_PCT = 70;
+
 /** Steam's labels, lowest first. Neither threshold ever decreases. */
 const LABEL_THRESHOLDS = [
-  { label: 'Mixed', minPositivePct: 40, minReviewCount: 10 },
-  { label: 'Mostly Positive', minPositivePct: 70, minReviewCount: 10 },
+  { label: 'Mixed', minPositivePct: MIN_MIXED_PCT, minReviewCount: 10 },
+  {
+    label: 'Mostly Positive',
+    minPositivePct: MIN_MOSTLY_POSITIVE_PCT,
+    minReviewCount: 10,
+  },
   { label: 'Positive', minPositivePct: 80, minReviewCount: 10 },
   { label: 'Very Positive', minPositivePct: 80, minReviewCount: 50 },
   { label: 'Overwhelmingly Positive', minPositivePct: 95, minReviewCount: 500 },
 ];
 
-export interface NextReviewLabel {
+interface NextReviewLabel {
   label: string;
   requiredPositiveCount: number;
 }

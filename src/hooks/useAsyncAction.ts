@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { type ErrorCode, getErrorCode } from '../domain/AppError';
 
-export interface AsyncAction {
+interface AsyncAction {
   isRunning: boolean;
   errorCode: ErrorCode | null;
   clearError(): void;

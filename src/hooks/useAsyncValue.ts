@@ -3,7 +3,7 @@ import { type ErrorCode, getErrorCode } from '../domain/AppError';
 
 type Loader<Value> = (signal: AbortSignal) => Promise<Value>;
 
-export interface AsyncValue<Value> {
+interface AsyncValue<Value> {
   /** The latest loaded value, which is kept while the next one loads. */
   value: Value | null;
   errorCode: ErrorCode | null;

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
-import { MINUTE_MS } from '../config/durations';
+import { SECOND_MS } from '../config/durations';
 import { useAppDispatch } from '../store/hooks';
 import { setCurrentTime } from '../store/slices/deviceSlice';
 import { useServices } from './useServices';
+
+const UPDATE_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Keeps relative times current and rolls the report dates over at midnight. */
 export function useClockUpdates(): void {
@@ -14,7 +16,7 @@ export function useClockUpdates(): void {
       dispatch(setCurrentTime(clock.getTime()));
     }
     updateTime();
-    const timer = setInterval(updateTime, MINUTE_MS / 2);
+    const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const unsubscribe = lifecycle.onForeground(updateTime);
     return () => {
       clearInterval(timer);

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { Destination } from './useAppNavigation';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface PreviewMode {
+interface PreviewMode {
   isPreview: boolean;
   /** These two describe the user's own data, also while the preview is shown. */
   hasOwnKey: boolean;

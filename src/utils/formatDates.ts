@@ -9,6 +9,10 @@ import type {
   Timestamp,
 } from '../domain/types';
 
+const HALF_YEAR_DAY_COUNT = 183;
+/** A time further ahead of `currentTime` than this came from a wrong clock. */
+const FUTURE_TOLERANCE_MS = 2 * MINUTE_MS;
+
 export const DAY_KIND_LABELS: Record<ReportKind, string> = {
   wishlist: 'GMT',
   sales: 'PT day',
@@ -30,7 +34,7 @@ export function formatLongDate(date: IsoDate): string {
 
 /** Adds the year to a date that is more than half a year from `today`. */
 export function formatNearbyDate(date: IsoDate, today: IsoDate): string {
-  return Math.abs(countDaysBetween(today, date)) > 183
+  return Math.abs(countDaysBetween(today, date)) > HALF_YEAR_DAY_COUNT
     ? formatDate(date, 'MMM D, YYYY')
     : formatShortDate(date);
 }
@@ -61,7 +65,7 @@ export function formatDateTime(time: Timestamp): string {
 
 /** Such as `12 minutes ago`. `currentTime` may be up to a minute old. */
 export function formatTimeAgo(time: Timestamp, currentTime: Timestamp): string {
-  if (time > currentTime + 2 * MINUTE_MS) {
+  if (time > currentTime + FUTURE_TOLERANCE_MS) {
     return formatDateTime(time);
   }
   return currentTime - time < MINUTE_MS

@@ -53,7 +53,7 @@ export function formatUsd(amount: Money): string {
 }
 
 /** Whole dollars, except below $1,000, where cents are a visible share. */
-export function formatHeadlineUsd(amount: Money): string {
+function formatHeadlineUsd(amount: Money): string {
   const cents = roundToCents(amount);
   const showsCents = cents % 100 !== 0 && Math.abs(cents) < 100_000;
   return showsCents

@@ -18,7 +18,7 @@ interface DayTotals {
   value: Record<string, number>;
 }
 
-export interface ExpectedDay {
+interface ExpectedDay {
   date: string;
   status: 'reported' | 'unpublished';
   value?: Record<string, number>;

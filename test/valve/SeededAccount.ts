@@ -91,7 +91,7 @@ export class SeededAccount implements FakeAccount {
 
   listWishlistLines(appId: number, gmtDate: IsoDate): FakeWishlistLine[] {
     const appIndex = this.apps.findIndex(app => app.appId === appId);
-    const { getRandom, demand } = this.describeDay(appId, gmtDate);
+    const { getRandom, demand } = this.generateDayParameters(appId, gmtDate);
     const leadingCountryAdds =
       (160 / (appIndex + 1)) *
       demand *
@@ -122,7 +122,7 @@ export class SeededAccount implements FakeAccount {
     return Math.min(1, Math.max(0, 1 - remainingMs / DAY_MS));
   }
 
-  private describeDay(
+  private generateDayParameters(
     appId: number,
     date: IsoDate,
   ): { getRandom: () => number; demand: number; discountPct: number } {
@@ -162,7 +162,7 @@ export class SeededAccount implements FakeAccount {
     date: IsoDate,
     rowCount: number,
   ): FakeSalesLine[] {
-    const { getRandom, demand, discountPct } = this.describeDay(
+    const { getRandom, demand, discountPct } = this.generateDayParameters(
       app.appId,
       date,
     );

@@ -1,4 +1,4 @@
-export interface FakeCountry {
+interface FakeCountry {
   code: string;
   name: string;
   region: string;

@@ -3,6 +3,7 @@ import type { IsoDate } from '../../domain/types';
 import { useServices } from '../../hooks/useServices';
 import type { DatePickerProps } from '../../services/types';
 import { useAppSelector } from '../../store/hooks';
+import { selectLocalDate } from '../../store/selectors';
 import { formatNearbyDate } from '../../utils/formatDates';
 import type { FieldProps } from '../Field/Field';
 import { PickerField } from '../PickerField/PickerField';
@@ -24,7 +25,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useServices();
-  const today = useAppSelector(state => state.device.localDate);
+  const today = useAppSelector(selectLocalDate);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectDate(date: IsoDate): void {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RETENTION_DAY_COUNT } from '../../config/limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { EmptyState } from '../EmptyState/EmptyState';
 
@@ -8,7 +9,7 @@ export function NoGamesState(): ReactElement {
     <EmptyState
       icon="gamepad"
       title="No games yet"
-      message="Add a game by its App ID or store link to load its last 90 days of wishlists and sales."
+      message={`Add a game by its App ID or store link to load its last ${RETENTION_DAY_COUNT} days of wishlists and sales.`}
       action={{
         label: 'Add game',
         onPress: () => navigation.navigate('AddGame'),

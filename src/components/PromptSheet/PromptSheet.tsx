@@ -6,7 +6,7 @@ import { FormSheet } from '../FormSheet/FormSheet';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
 
 interface PromptSheetProps<Value>
-  extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode' | 'placeholder'> {
+  extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode'> {
   title: string;
   message?: string;
   initialText: string;

@@ -4,6 +4,7 @@ import { useTimeAgo } from '../../hooks/useTimeAgo';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectHasProFeatures,
+  selectHasValidKey,
   selectIsOffline,
   selectSettings,
 } from '../../store/selectors';
@@ -63,11 +64,10 @@ function KeyBanner(): ReactElement {
 
 /** Says why the figures on a screen may be out of date. */
 export function StatusBanner(): ReactElement {
-  const { keyPresent, isKeyRejected, lastCheckedAt } =
-    useAppSelector(selectSettings);
+  const { lastCheckedAt } = useAppSelector(selectSettings);
   const isOffline = useAppSelector(selectIsOffline);
   const timeAgo = useTimeAgo(lastCheckedAt);
-  const hasValidKey = keyPresent && !isKeyRejected;
+  const hasValidKey = useAppSelector(selectHasValidKey);
   return (
     <>
       {isOffline && (

@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectGames,
+  selectHasValidKey,
   selectPlanLimits,
   selectSettings,
 } from '../../store/selectors';
@@ -17,7 +18,8 @@ export function AddGameScreen({
   navigation,
   route,
 }: ScreenProps<'AddGame'>): ReactElement {
-  const { keyPresent, isKeyRejected } = useAppSelector(selectSettings);
+  const { keyPresent } = useAppSelector(selectSettings);
+  const hasValidKey = useAppSelector(selectHasValidKey);
   const { gameLimit, hasProFeatures } = useAppSelector(selectPlanLimits);
   // The count on opening: the game that this screen adds must not lock it.
   const [gameCount] = useState(useAppSelector(selectGames).length);
@@ -45,7 +47,7 @@ export function AddGameScreen({
         </ScreenScroll>
       );
     }
-    if (!keyPresent || isKeyRejected) {
+    if (!hasValidKey) {
       return (
         <ScreenScroll>
           <EmptyState

@@ -10,7 +10,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import type { NotificationPermission } from '../../services/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors';
+import { selectHasValidKey, selectSettings } from '../../store/selectors';
 import { setBackgroundEnabled } from '../../store/thunks/alerts';
 import type { SystemStatus } from './useSystemStatus';
 
@@ -29,8 +29,8 @@ export function SystemRows({
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const { links } = useServices();
-  const { backgroundEnabled, keyPresent, isKeyRejected } =
-    useAppSelector(selectSettings);
+  const { backgroundEnabled } = useAppSelector(selectSettings);
+  const hasValidKey = useAppSelector(selectHasValidKey);
   const settingsAction = {
     label: 'Open settings',
     onPress: () => links.openAppSettings().catch(showError),
@@ -44,7 +44,7 @@ export function SystemRows({
           label="Background checks"
           description="At most once an hour. Your phone decides when, and may delay or skip them."
           isOn={backgroundEnabled}
-          disabled={!keyPresent || isKeyRejected}
+          disabled={!hasValidKey}
           onChange={isOn =>
             dispatch(setBackgroundEnabled(isOn)).catch(showError)
           }

@@ -11,8 +11,9 @@ import { METRICS } from '../../domain/metrics';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectCountedTotals,
-  selectGames,
+  selectGameCount,
   selectIsChecking,
+  selectLocalDate,
 } from '../../store/selectors';
 import { selectDashboardFigures } from '../../store/selectors/dashboard';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
@@ -28,7 +29,7 @@ const LEAD_LABELS: Record<LeadMetricId, string> = {
 
 function DateTile(): ReactElement {
   const styles = useStyles();
-  const date = useAppSelector(state => state.device.localDate);
+  const date = useAppSelector(selectLocalDate);
   return (
     <View accessible style={styles.dateTile}>
       <AppText
@@ -77,7 +78,7 @@ function LeadFigure(): ReactElement {
 }
 
 export function DashboardHeader(): ReactElement {
-  const gameCount = useAppSelector(state => selectGames(state).length);
+  const gameCount = useAppSelector(selectGameCount);
   const countedGameCount = useAppSelector(
     state => selectCountedTotals(state).size,
   );

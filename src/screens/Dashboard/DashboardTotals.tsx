@@ -8,6 +8,7 @@ import { Shimmer } from '../../components/Shimmer/Shimmer';
 import type { LeadMetricId } from '../../domain/dashboard';
 import { METRICS, type MetricUnit } from '../../domain/metrics';
 import type { NoSalesReason } from '../../domain/noSalesReason';
+import { getReportedValue } from '../../domain/reportDays';
 import type { RangeSummary } from '../../domain/reports';
 import type { ReportDates, ReportDay, ReportKind } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
@@ -44,10 +45,7 @@ function formatLatestDay(
   { latestDay }: MetricFigures,
   unit: MetricUnit,
 ): string {
-  return formatMetric(
-    latestDay.status === 'reported' ? latestDay.value : null,
-    unit,
-  );
+  return formatMetric(getReportedValue(latestDay), unit);
 }
 
 function describeLatestDay(

@@ -10,14 +10,14 @@ import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import type { GameEvent } from '../../domain/types';
 import { usePreviewMode } from '../../hooks/usePreviewMode';
 import { useAppSelector } from '../../store/hooks';
-import { selectEvents } from '../../store/selectors';
+import { selectEvents, selectLocalDate } from '../../store/selectors';
 import type { EventDraft } from '../../store/thunks/events';
 import { EventCard } from './EventCard';
 import { EventSheet } from './EventSheet';
 
 export function EventList({ appId }: { appId: number }): ReactElement {
   const { isPreview } = usePreviewMode();
-  const today = useAppSelector(state => state.device.localDate);
+  const today = useAppSelector(selectLocalDate);
   const events = useAppSelector(selectEvents).filter(
     event => event.appId === appId,
   );

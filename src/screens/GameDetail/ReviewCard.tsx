@@ -15,17 +15,16 @@ import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import {
   calculatePositivePct,
   findNextReviewLabel,
+  MIN_MIXED_PCT,
+  MIN_MOSTLY_POSITIVE_PCT,
 } from '../../domain/reviewLabels';
 import type { ReviewSummary } from '../../domain/types';
 import type { Tone } from '../../styles/colors';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { formatCount, formatQuantity } from '../../utils/formatNumbers';
 
-const MIN_POSITIVE_PCT = 70;
-const MIN_MIXED_PCT = 40;
-
 function getScoreTone(positivePct: number): Tone {
-  if (positivePct >= MIN_POSITIVE_PCT) {
+  if (positivePct >= MIN_MOSTLY_POSITIVE_PCT) {
     return 'positive';
   }
   return positivePct >= MIN_MIXED_PCT ? 'warning' : 'negative';

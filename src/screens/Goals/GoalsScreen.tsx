@@ -6,7 +6,7 @@ import { Screen, ScreenScroll } from '../../components/Screen/Screen';
 import { TitleHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { RETENTION_DAY_COUNT } from '../../config/limits';
 import { useAppSelector } from '../../store/hooks';
-import { selectGames, selectHasProFeatures } from '../../store/selectors';
+import { selectGameCount, selectHasProFeatures } from '../../store/selectors';
 import { GoalList } from './GoalList';
 
 const BENEFITS: InfoRowProps[] = [
@@ -31,7 +31,7 @@ const BENEFITS: InfoRowProps[] = [
 
 export function GoalsScreen(): ReactElement {
   const hasProFeatures = useAppSelector(selectHasProFeatures);
-  const hasGames = useAppSelector(state => selectGames(state).length > 0);
+  const hasGames = useAppSelector(selectGameCount) > 0;
   return (
     <Screen>
       <TitleHeader title="Goals" subtitle="Counted from the day you set them" />

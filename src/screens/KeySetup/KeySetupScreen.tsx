@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StackScreen } from '../../components/StackScreen/StackScreen';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectGames, selectSettings } from '../../store/selectors';
+import { selectGameCount, selectSettings } from '../../store/selectors';
 import { showToast } from '../../store/slices/toastSlice';
 import { KeyForm } from './KeyForm';
 import { KeyStatus } from './KeyStatus';
@@ -12,7 +12,7 @@ export function KeySetupScreen({
 }: ScreenProps<'KeySetup'>): ReactElement {
   const dispatch = useAppDispatch();
   const { keyPresent } = useAppSelector(selectSettings);
-  const hasGames = useAppSelector(state => selectGames(state).length > 0);
+  const hasGames = useAppSelector(selectGameCount) > 0;
   const [view, setView] = useState<'connect' | 'replace' | 'status'>(
     keyPresent ? 'status' : 'connect',
   );

@@ -7,7 +7,7 @@ import type { Entitlement, Timestamp } from '../../domain/types';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
-import { selectEntitlement } from '../../store/selectors';
+import { selectCurrentTime, selectEntitlement } from '../../store/selectors';
 import { formatLongDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { PaywallFooter } from './PaywallLayout';
@@ -29,7 +29,7 @@ export function CurrentPlan(): ReactElement {
   const { billing } = useServices();
   const showError = useErrorToast();
   const entitlement = useAppSelector(selectEntitlement);
-  const currentTime = useAppSelector(state => state.device.currentTime);
+  const currentTime = useAppSelector(selectCurrentTime);
   return (
     <>
       <RowGroup>

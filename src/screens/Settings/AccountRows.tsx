@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectEntitlement,
-  selectGames,
+  selectGameCount,
   selectPlanLimits,
   selectSettings,
 } from '../../store/selectors';
@@ -35,7 +35,7 @@ export function AccountRows(): ReactElement {
   const { isPreview, leavePreview } = usePreviewMode();
   const { isPro, plan, trial } = useAppSelector(selectEntitlement);
   const { gameLimit } = useAppSelector(selectPlanLimits);
-  const gameCount = useAppSelector(state => selectGames(state).length);
+  const gameCount = useAppSelector(selectGameCount);
   const planText = isPro ? joinDetails('Pro', trial ? 'trial' : plan) : 'Free';
   return (
     <RowGroup>

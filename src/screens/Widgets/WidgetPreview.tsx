@@ -12,7 +12,12 @@ import type {
   WidgetGame,
 } from '../../services/types';
 import { useAppSelector } from '../../store/hooks';
+import { selectCurrentTime } from '../../store/selectors';
 import { styles } from './styles';
+
+const MAX_CHART_WIDTH = 160;
+/** The part of the window's width for margins, padding and the figures. */
+const RESERVED_WIDTH = 230;
 
 function Figures({
   figures,
@@ -58,8 +63,11 @@ export function WidgetPreview({
   game,
   size,
 }: WidgetPreviewProps): ReactElement {
-  const currentTime = useAppSelector(state => state.device.currentTime);
-  const chartWidth = Math.min(160, useWindowDimensions().width - 230);
+  const currentTime = useAppSelector(selectCurrentTime);
+  const chartWidth = Math.min(
+    MAX_CHART_WIDTH,
+    useWindowDimensions().width - RESERVED_WIDTH,
+  );
   const figures = game?.figures;
   const checkTime = figures && (
     <WidgetText>{resolveText(figures.checkTime, currentTime)}</WidgetText>

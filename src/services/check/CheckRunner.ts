@@ -64,13 +64,13 @@ export class CheckRunner {
   private startCheck(kind: CheckKind): ActiveCheck {
     const tracker = new CheckTracker();
     const result = this.runExclusively(() =>
-      this.performIfPossible(kind, tracker),
+      this.performCheckIfPossible(kind, tracker),
     );
     this.activeCheck = { tracker, result, isRequestedByUser: false };
     return this.activeCheck;
   }
 
-  private async performIfPossible(
+  private async performCheckIfPossible(
     kind: CheckKind,
     tracker: CheckTracker,
   ): Promise<CheckRun | null> {

@@ -28,7 +28,7 @@ async function syncWithValve(
     appIds: listActiveAppIds(database.getData()),
     today: getReportDates(clock.getTime()),
   };
-  // This goes alone, because it also verifies the key and the phone's date.
+  // This runs first, because it also verifies the key and the phone's date.
   await tracker.runStep('changedDates', () => syncChangedDates(context));
   await Promise.all([
     syncReports(context, dependencies.onProgress),

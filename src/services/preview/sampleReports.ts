@@ -21,6 +21,10 @@ const PLATFORMS = [
   { name: 'Linux', weight: 5 },
 ];
 const IN_PROGRESS_FRACTION = 0.45;
+const REMOVES_PER_ADD = 0.11;
+const PURCHASES_PER_UNIT = 0.19;
+const GIFTS_PER_UNIT = 0.007;
+const PLATFORM_PREFERENCE_RATE = 0.7;
 const RETURN_RATE = 0.08;
 
 export const SAMPLE_LABELS: DimensionLabels = {
@@ -63,9 +67,9 @@ export function buildSampleWishlistDay(
   const units = getDailyCount(game.dailyUnits, day);
   const totals = {
     adds,
-    removes: scaleCount(adds, 0.11, day),
-    purchases: scaleCount(units, 0.19, day),
-    gifts: scaleCount(units, 0.007, day),
+    removes: scaleCount(adds, REMOVES_PER_ADD, day),
+    purchases: scaleCount(units, PURCHASES_PER_UNIT, day),
+    gifts: scaleCount(units, GIFTS_PER_UNIT, day),
   };
   const splitByCountry = (count: number): number[] =>
     distributeCount(count, sample.countries, day.daysAgo);
@@ -82,7 +86,7 @@ export function buildSampleWishlistDay(
     gifts: giftCounts[index] ?? 0,
   }));
   const [windows = 0, mac = 0, linux = 0] = distributeCount(
-    scaleCount(adds, 0.7, day),
+    scaleCount(adds, PLATFORM_PREFERENCE_RATE, day),
     PLATFORMS,
     day.daysAgo,
   );
@@ -130,9 +134,9 @@ export function buildSampleSalesRows(
         Math.round(
           item.priceCents * (country.pricePct / 100) * (1 - discountPct / 100),
         ) * MONEY_PER_CENT;
-      const keptUsd = (unitsGross - unitsReturned) * unitPrice;
+      const usdAfterReturns = (unitsGross - unitsReturned) * unitPrice;
       const taxUsd = Math.round(
-        (keptUsd * country.taxPct) / (100 + country.taxPct),
+        (usdAfterReturns * country.taxPct) / (100 + country.taxPct),
       );
       return {
         category: 'package',
@@ -147,7 +151,7 @@ export function buildSampleSalesRows(
         grossUsd: unitsGross * unitPrice,
         returnsUsd: unitsReturned * unitPrice,
         taxUsd,
-        netUsd: keptUsd - taxUsd,
+        netUsd: usdAfterReturns - taxUsd,
       };
     })
     .filter(row => row.unitsGross + row.unitsReturned > 0);

@@ -12,7 +12,7 @@ import {
   RECORD_KEYS,
 } from './storageKeys';
 
-export interface ConsistentRead {
+interface ConsistentRead {
   data: StoredData;
   values: Record<string, string | null>;
 }

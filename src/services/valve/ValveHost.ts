@@ -12,7 +12,7 @@ export interface HostOptions extends RetryOptions {
   httpAdapter: AxiosAdapter;
 }
 
-export interface Endpoint<Body> {
+interface Endpoint<Body> {
   path: string;
   schema: z.ZodType<Body>;
   /** A status besides 200 whose body also matches `schema`. */

@@ -6,9 +6,10 @@ import {
   getLocalDate,
   getReportDates,
 } from '../../domain/reportDates';
+import { getReportedValue } from '../../domain/reportDays';
+import { calculateBarHeights } from '../../domain/sparkline';
 import { getDailyTotals, type StoredData } from '../../domain/storedData';
 import type { DailyTotals, ReportDates, Timestamp } from '../../domain/types';
-import { calculateBarHeights } from '../../domain/sparkline';
 import {
   DAY_KIND_LABELS,
   formatShortDate,
@@ -31,10 +32,7 @@ function buildFigure(
   const day = metric.getLatestDay([game], checkDates[metric.report]);
   const dayKind = DAY_KIND_LABELS[metric.report];
   return {
-    value: formatMetric(
-      day.status === 'reported' ? day.value : null,
-      metric.unit,
-    ),
+    value: formatMetric(getReportedValue(day), metric.unit),
     caption: {
       text: `${noun} today · ${dayKind}`,
       expiredText: `${noun} ${formatShortDate(day.date)} · ${dayKind}`,

@@ -15,7 +15,7 @@ export interface MetricFigures {
   week: RangeSummary<number>;
 }
 
-export interface DashboardFigures {
+interface DashboardFigures {
   metrics: Record<LeadMetricId, MetricFigures>;
   leadMetricId: LeadMetricId;
   leadTrendPct: number | null;

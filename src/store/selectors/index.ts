@@ -12,9 +12,11 @@ import type {
   Entitlement,
   Game,
   GameEvent,
+  IsoDate,
   ReportDates,
   Settings,
   StoreSnapshot,
+  Timestamp,
   TotalsByAppId,
 } from '../../domain/types';
 import type { RootState } from '../types';
@@ -36,6 +38,12 @@ export const selectHasProFeatures = (state: RootState): boolean =>
 export const selectReportDates = (state: RootState): ReportDates =>
   state.device.reportDates;
 
+export const selectCurrentTime = (state: RootState): Timestamp =>
+  state.device.currentTime;
+
+export const selectLocalDate = (state: RootState): IsoDate =>
+  state.device.localDate;
+
 export const selectIsOffline = (state: RootState): boolean =>
   state.device.isOffline;
 
@@ -49,6 +57,9 @@ export const selectGames = createSelector(
   [(state: RootState) => state.data.games],
   sortGames,
 );
+
+export const selectGameCount = (state: RootState): number =>
+  state.data.games.length;
 
 export const selectActiveGames = createSelector(
   [selectGames, selectEntitlement],
@@ -88,13 +99,14 @@ export const selectCountedTotals = createSelector(
 export const selectIsSetUp = ({ data }: RootState): boolean =>
   data.settings.keyPresent || data.games.length > 0;
 
+export const selectHasValidKey = ({ data }: RootState): boolean =>
+  data.settings.keyPresent && !data.settings.isKeyRejected;
+
 /** Valve penalizes requests that end in 403, so a rejected key blocks checks. */
-export function selectCanCheck({ data, device }: RootState): boolean {
-  const { keyPresent, isKeyRejected } = data.settings;
-  return (
-    keyPresent && !isKeyRejected && !device.isOffline && data.games.length > 0
-  );
-}
+export const selectCanCheck = (state: RootState): boolean =>
+  selectHasValidKey(state) &&
+  !selectIsOffline(state) &&
+  selectGameCount(state) > 0;
 
 export const selectNeedsBackgroundChecks = (state: RootState): boolean =>
   selectHasProFeatures(state) && selectSettings(state).backgroundEnabled;

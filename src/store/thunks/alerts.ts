@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/AppError';
 import { updateGame, updateSettings } from '../../domain/storedData';
 import type { NotificationPermission } from '../../services/types';
-import { selectSettings } from '../selectors';
+import { selectHasValidKey, selectSettings } from '../selectors';
 import type { AppThunk } from '../types';
 import { assertProFeature } from './assertProFeature';
 
@@ -9,10 +9,9 @@ export const setBackgroundEnabled =
   (backgroundEnabled: boolean): AppThunk =>
   async (_dispatch, getState, { database }) => {
     assertProFeature(getState(), 'backgroundChecks');
-    const { keyPresent, isKeyRejected } = selectSettings(getState());
-    if (backgroundEnabled && (!keyPresent || isKeyRejected)) {
+    if (backgroundEnabled && !selectHasValidKey(getState())) {
       throw new AppError(
-        keyPresent ? 'keyRejected' : 'keyMissing',
+        selectSettings(getState()).keyPresent ? 'keyRejected' : 'keyMissing',
         'Background checks require a valid API key',
       );
     }

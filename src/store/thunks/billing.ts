@@ -9,7 +9,7 @@ import { selectEntitlement } from '../selectors';
 import type { AppThunk } from '../types';
 import { updateGamesOrPlan } from './updateGamesOrPlan';
 
-/** The store's `isOffline` is not set yet at start, or at all in a headless task. */
+/** `device.isOffline` is not set yet at start, or at all in a headless task. */
 async function readIsOffline(network: NetworkStatus): Promise<boolean> {
   let unsubscribe: Unsubscribe | undefined;
   const isOffline = await new Promise<boolean>(resolve => {
@@ -22,7 +22,7 @@ async function readIsOffline(network: NetworkStatus): Promise<boolean> {
 export const saveEntitlement =
   (entitlement: Entitlement): AppThunk =>
   async (dispatch, getState, { services }) => {
-    // Offline, a store answers from a cache that may not know of a renewal.
+    // Offline, an app store answers from a cache that may not know of a renewal.
     const isReliable =
       entitlement.isPro || !(await readIsOffline(services.network));
     if (isReliable && !isEqual(entitlement, selectEntitlement(getState()))) {

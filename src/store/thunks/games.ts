@@ -57,7 +57,7 @@ function appendGame(
 
 /** Proves access with one wishlist request, and reads the store name. */
 export const lookUpGame =
-  (appId: number, signal?: AbortSignal): AppThunk<GameCandidate> =>
+  (appId: number): AppThunk<GameCandidate> =>
   async (_dispatch, getState, { services, database }) => {
     assertCanAddGame(database.getData(), appId);
     if (selectIsOffline(getState())) {
@@ -73,7 +73,7 @@ export const lookUpGame =
       );
     }
     try {
-      return await fetchGameCandidate(services, appId, signal);
+      return await fetchGameCandidate(services, appId);
     } catch (error) {
       if (getErrorCode(error) === 'keyRejected') {
         await database.updateData(markKeyRejected);
