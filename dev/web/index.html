@@ -10,8 +10,8 @@
   </head>
   <body>
     <div id="root"></div>
-    <template id="desk">
-      <div class="desk">
+    <template>
+      <div class="wide-layout">
         <div class="phone">
           <iframe title="Launchtally" src="/?insets"></iframe>
         </div>

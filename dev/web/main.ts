@@ -1,18 +1,18 @@
 /// <reference types="vite/client" />
-import './desk.css';
+import './wideLayout.css';
 import './host.css';
 
 const wideWindow = window.matchMedia('(min-width: 820px)');
 const root = document.querySelector('#root');
-const deskTemplate = document.querySelector('template');
+const wideLayoutTemplate = document.querySelector('template');
 
 async function startHost(): Promise<void> {
-  if (!root || !deskTemplate) {
-    throw new Error('index.html lacks #root or the desk template');
+  if (!root || !wideLayoutTemplate) {
+    throw new Error('index.html lacks #root or a template element');
   }
-  // The desk's iframe loads this page again at a phone's width.
+  // The wide layout's iframe loads this page again at a phone's width.
   if (wideWindow.matches) {
-    root.append(deskTemplate.content);
+    root.append(wideLayoutTemplate.content);
     return;
   }
   document.body.classList.toggle(

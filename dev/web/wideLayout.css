@@ -1,4 +1,4 @@
-.desk {
+.wide-layout {
   flex: 1;
   min-height: 0;
   display: flex;
