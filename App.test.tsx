@@ -110,7 +110,7 @@ describe('App', () => {
     expect(screen.getByText('App 440 · Released')).toBeVisible();
   });
 
-  it('says so when an alert names a game that was removed', async () => {
+  it('shows a message when an alert names a game that was removed', async () => {
     const phone = await renderApp(await createConnectedPhone());
 
     await settleApp(() =>

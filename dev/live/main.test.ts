@@ -4,6 +4,8 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
+import { getReportDate } from '../../src/domain/reportDates';
+import { timerClock } from '../../src/services/timerClock';
 import { FakeValveAdapter } from '../../test/FakeValveAdapter';
 import { API_KEY } from '../../test/TestPhone';
 import { ScriptedAccount } from '../../test/valve/ScriptedAccount';
@@ -11,8 +13,6 @@ import {
   type LoopbackServer,
   startLoopbackServer,
 } from '../../test/valve/startLoopbackServer';
-import { getReportDate } from '../../src/domain/reportDates';
-import { timerClock } from '../../src/services/timerClock';
 
 // The command runs in its own process, on the system clock.
 const SALES_DATE = getReportDate(Date.now(), 'sales');
@@ -69,7 +69,7 @@ it('prints the CSV to stdout and the summary to stderr over HTTP', async () => {
   expect(exitCode).toBe(0);
 });
 
-it('continues from a state file that does not contain the key', async () => {
+it('continues from a state file', async () => {
   const stateFile = join(directory, 'state.json');
   await runCommand(['--state-file', stateFile]);
   valve.requests = [];
@@ -78,6 +78,12 @@ it('continues from a state file that does not contain the key', async () => {
 
   expect(stdout).toContain(SALES_ROW);
   expect(valve.listRequests('GetDetailedSales')).toEqual([]);
+});
+
+it('writes a state file that does not contain the key', async () => {
+  const stateFile = join(directory, 'state.json');
+  await runCommand(['--state-file', stateFile]);
+
   expect(readFileSync(stateFile, 'utf8')).not.toContain(API_KEY);
 });
 

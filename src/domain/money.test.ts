@@ -24,6 +24,6 @@ it('rounds a small negative amount to positive zero', () => {
   expect(roundToCents(-49)).toBe(0);
 });
 
-it('rounds to dollars once, not by way of cents', () => {
+it('rounds to dollars without first rounding to cents', () => {
   expect(roundToDollars(1_4950)).toBe(1);
 });

@@ -9,12 +9,19 @@ import { FAULT_RESPONSES } from '../../../test/valve/faults';
 import { APP_ID, OTHER_APP_ID } from '../../../test/valve/ScriptedAccount';
 
 describe('Compare', () => {
-  it('opens on the last 7 days and says that today is in progress', async () => {
+  it('opens on the last 7 days', async () => {
     await renderCheckedApp(() => {});
 
     await openTab('Compare');
 
     expect(screen.getAllByText('Jan 3 – 9 vs Dec 27 – Jan 2')).toHaveLength(2);
+  });
+
+  it('says that today is in progress', async () => {
+    await renderCheckedApp(() => {});
+
+    await openTab('Compare');
+
     expect(screen.getByText(/^Today is in progress/)).toBeVisible();
   });
 

@@ -16,7 +16,7 @@ async function openSegment(name) {
 }
 
 describe('Wishlist', () => {
-  it('tells reported, zero, unpublished and unloaded days apart', async () => {
+  it('distinguishes reported, zero, unpublished and not-loaded days', async () => {
     await renderCheckedApp(({ account, valve }) => {
       account.setWishlist('2027-01-05', [{ adds: 5 }]);
       account.setWishlist('2027-01-08', [{ adds: 3 }]);
@@ -179,7 +179,7 @@ describe('Store', () => {
     ['free', 'Free'],
     ['unreleased', 'No reviews yet'],
     ['hidden', 'This game has no public store page.'],
-  ])('shows a %s game with "%s"', async (kind, expectedText) => {
+  ])('shows a game of kind %s with "%s"', async (kind, expectedText) => {
     await renderCheckedApp(({ account }) => account.setApp(APP_ID, { kind }));
 
     await openSegment('Store');

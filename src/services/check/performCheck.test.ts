@@ -11,7 +11,7 @@ import { saveEvent } from '../../store/thunks/events';
 import { addGoal } from '../../store/thunks/goals';
 
 describe('a 403 from the partner host', () => {
-  it('fails the run and cancels the queued requests', async () => {
+  it('fails the run', async () => {
     const phone = await createConnectedPhone();
     phone.valve.setFault(FAULT_RESPONSES.forbidden, {
       method: 'GetAppWishlistReporting',
@@ -20,17 +20,35 @@ describe('a 403 from the partner host', () => {
     const run = await phone.runCheck();
 
     expect(run).toMatchObject({ status: 'failed', error: 'keyRejected' });
+  });
+
+  it('cancels the queued requests', async () => {
+    const phone = await createConnectedPhone();
+    phone.valve.setFault(FAULT_RESPONSES.forbidden, {
+      method: 'GetAppWishlistReporting',
+    });
+
+    await phone.runCheck();
+
     expect(phone.valve.listRequests('GetAppWishlistReporting')).toHaveLength(4);
   });
 
-  it('keeps the key in the keychain and blocks further checks', async () => {
+  it('keeps the key in the keychain', async () => {
+    const phone = await createConnectedPhone();
+    phone.valve.setFault(FAULT_RESPONSES.forbidden);
+
+    await phone.runCheck();
+
+    expect(phone.services.keychain.apiKey).toBe(API_KEY);
+  });
+
+  it('blocks further checks', async () => {
     const phone = await createConnectedPhone();
     phone.valve.setFault(FAULT_RESPONSES.forbidden);
     await phone.runCheck();
 
     await phone.runCheck();
 
-    expect(phone.services.keychain.apiKey).toBe(API_KEY);
     expect(phone.valve.requests).toHaveLength(1);
   });
 });
@@ -136,7 +154,7 @@ describe('a phone clock that jumps a year ahead', () => {
     );
   });
 
-  it('loses nothing once it jumps back', async () => {
+  it('loses no data once the clock is corrected', async () => {
     const phone = await createPhone();
     await phone.runCheck();
     shiftPhoneClock(phone, -365);

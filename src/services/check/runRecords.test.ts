@@ -12,7 +12,7 @@ async function createPhoneWithUnfinishedRun(): Promise<TestPhone> {
   return phone;
 }
 
-it('records a successful run and the time of the check', async () => {
+it('records a successful run', async () => {
   const phone = await createConnectedPhone();
 
   await phone.runCheck();
@@ -20,6 +20,13 @@ it('records a successful run and the time of the check', async () => {
   expect(phone.data.checkRuns).toMatchObject([
     { kind: 'manual', status: 'ok', error: null },
   ]);
+});
+
+it('sets lastCheckedAt after a successful run', async () => {
+  const phone = await createConnectedPhone();
+
+  await phone.runCheck();
+
   expect(phone.data.settings.lastCheckedAt).toBe(
     Date.parse('2027-01-09T20:00:00Z'),
   );

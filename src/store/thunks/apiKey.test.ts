@@ -31,14 +31,21 @@ async function createCheckedPhone(): Promise<TestPhone> {
 }
 
 describe('the first key', () => {
-  it('is verified with one request and saved without the pasted quotes', async () => {
+  it('is verified with one request', async () => {
     const phone = await createNewPhone();
 
-    await phone.dispatch(connectApiKey(` "${API_KEY}\u200B"\n`));
+    await phone.dispatch(connectApiKey(API_KEY));
 
     expect(phone.valve.requests).toMatchObject([
       { method: 'GetChangedDatesForPartner' },
     ]);
+  });
+
+  it('is saved without the pasted quotes', async () => {
+    const phone = await createNewPhone();
+
+    await phone.dispatch(connectApiKey(` "${API_KEY}\u200B"\n`));
+
     expect(phone.services.keychain.apiKey).toBe(API_KEY);
   });
 

@@ -9,12 +9,19 @@ import { addGames, lookUpGame, removeGame } from './games';
 import { addGoal } from './goals';
 
 describe('lookUpGame', () => {
-  it('proves access with one wishlist request and returns the store name', async () => {
+  it('returns the store name', async () => {
     const phone = await createConnectedPhone({ appIds: [] });
 
     const candidate = await phone.dispatch(lookUpGame(APP_ID));
 
     expect(candidate.name).toBe('First Game');
+  });
+
+  it('proves access with one wishlist request', async () => {
+    const phone = await createConnectedPhone({ appIds: [] });
+
+    await phone.dispatch(lookUpGame(APP_ID));
+
     expect(phone.valve.partnerRequests).toMatchObject([
       { method: 'GetAppWishlistReporting' },
     ]);
