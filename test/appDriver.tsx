@@ -19,8 +19,8 @@ import {
   TestPhone,
 } from './TestPhone';
 
-/** Enough frames for a sheet to mount and for a list to render. */
-const ANIMATION_FRAMES_MS = 100;
+/** Enough frames for a sheet to open and for a list to render. */
+const ANIMATION_FRAMES_MS = 400;
 
 type Element = ReturnType<typeof screen.getByText>;
 

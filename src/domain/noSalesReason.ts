@@ -21,3 +21,8 @@ export function findNoSalesReason(
   }
   return hasSalesAccess ? null : 'noSalesAccess';
 }
+
+/** A game without revenue can still have key activations. */
+export function hasSalesRows({ sales }: DailyTotals): boolean {
+  return Object.keys(sales.days).length > 0;
+}

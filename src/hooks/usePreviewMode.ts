@@ -4,8 +4,9 @@ import { useRequiredContext } from './useRequiredContext';
 
 interface PreviewMode {
   isPreview: boolean;
-  /** These two describe the user's own data, also while the preview is shown. */
+  /** These three describe the user's own data, also while the preview is shown. */
   hasOwnKey: boolean;
+  isOwnKeyRejected: boolean;
   hasOwnBackgroundChecks: boolean;
   enterPreview(): Promise<void>;
   leavePreview(destination?: Destination): Promise<void>;

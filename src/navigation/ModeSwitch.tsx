@@ -27,6 +27,9 @@ export function ModeSwitch(): ReactElement {
   const { notifications, widget } = useServices();
   const isPreview = useAppSelector(state => selectSettings(state).previewMode);
   const hasOwnKey = useAppSelector(state => selectSettings(state).keyPresent);
+  const isOwnKeyRejected = useAppSelector(
+    state => selectSettings(state).isKeyRejected,
+  );
   const hasOwnBackgroundChecks = useAppSelector(selectNeedsBackgroundChecks);
   const [destination, setDestination] = useState<Destination>();
   useEntitlementUpdates();
@@ -57,11 +60,19 @@ export function ModeSwitch(): ReactElement {
     () => ({
       isPreview,
       hasOwnKey,
+      isOwnKeyRejected,
       hasOwnBackgroundChecks,
       leavePreview,
       enterPreview: () => dispatch(setPreviewMode(true)),
     }),
-    [dispatch, isPreview, hasOwnKey, hasOwnBackgroundChecks, leavePreview],
+    [
+      dispatch,
+      isPreview,
+      hasOwnKey,
+      isOwnKeyRejected,
+      hasOwnBackgroundChecks,
+      leavePreview,
+    ],
   );
 
   return (

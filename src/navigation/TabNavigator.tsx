@@ -32,7 +32,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        // A check changes the store thousands of times; hidden tabs skip those renders.
+        // Hidden tabs skip the renders that a running check causes.
         freezeOnBlur: true,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,

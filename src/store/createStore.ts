@@ -6,10 +6,14 @@ import { Database } from '../services/storage/Database';
 import type { Services } from '../services/types';
 import { openStoredKeyClient } from '../services/valve/openStoredKeyClient';
 import { rootReducer } from './rootReducer';
+import { selectIsChecking } from './selectors';
 import { setCheckProgress } from './slices/checkSlice';
 import { replaceData } from './slices/dataSlice';
 import { setCurrentTime } from './slices/deviceSlice';
 import type { AppStore } from './types';
+
+/** A check stores up to 4,600 days; rendering after each would halve its speed. */
+const CHECK_RENDER_INTERVAL_MS = 400;
 
 export function createStore(
   services: Services,
@@ -17,7 +21,7 @@ export function createStore(
     openStoredKeyClient(services, { signal, retryDelaysMs: RETRY_DELAYS_MS }),
 ): AppStore {
   const database = new Database(services.storage, data =>
-    store.dispatch(replaceData(data)),
+    store.dispatch(replaceData(data, selectIsChecking(store.getState()))),
   );
   const checkRunner = new CheckRunner({
     services,
@@ -34,6 +38,10 @@ export function createStore(
         // Both would traverse every stored day on each action of a debug build.
         immutableCheck: false,
         serializableCheck: false,
+      }),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({
+        autoBatch: { type: 'timer', timeout: CHECK_RENDER_INTERVAL_MS },
       }),
   });
   store.dispatch(setCurrentTime(services.clock.getTime()));

@@ -26,8 +26,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 56;
 export const ADD_BUTTON_SIZE = 56;
 
-/** Today’s bar is lighter, because the day is in progress. */
-export const TODAY_OPACITY = 0.45;
+/** For the bar of a day that was fetched before it ended, such as today. */
+export const PARTIAL_DAY_OPACITY = 0.45;
 
 /** Reanimated skips every animation while the system's reduce-motion setting is on. */
 export const TRANSITION_MS = 200;

@@ -1,3 +1,5 @@
+import type { IsoDate, ReportedDay } from '../domain/types';
+import { formatShortDate } from './formatDates';
 import { formatQuantity } from './formatNumbers';
 
 export const EMPTY_RANGE_MESSAGE =
@@ -15,4 +17,13 @@ export function describeNotLoadedDays(dayCount: number): string | null {
   return dayCount > 0
     ? `${formatQuantity(dayCount, 'day')} not loaded yet`
     : null;
+}
+
+/** Such as `Jan 8`, or `Jan 8 so far` when it was fetched before it ended. */
+export function describeReportedDay(
+  { date, isComplete }: ReportedDay<unknown>,
+  today: IsoDate,
+): string {
+  const dateText = date === today ? 'Today' : formatShortDate(date);
+  return isComplete ? dateText : `${dateText} so far`;
 }

@@ -55,6 +55,8 @@ export class AppPage {
   async closeSheet(): Promise<void> {
     await this.getControl('button', 'Close sheet').click({
       position: { x: 10, y: 10 },
+      // The backdrop ignores a press that could be part of a double tap.
+      delay: 400,
     });
   }
 

@@ -14,7 +14,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { type ColorName, TONES } from '../../styles/colors';
-import { CHART_ENTRY_MS, TODAY_OPACITY } from '../../styles/measures';
+import { CHART_ENTRY_MS, PARTIAL_DAY_OPACITY } from '../../styles/measures';
 import { useColors } from '../../styles/theme';
 import { EVENT_STYLES } from '../EventIcon/eventStyles';
 import {
@@ -113,8 +113,8 @@ export function ChartCanvas({
           <Group
             key={day.date}
             opacity={
-              index === days.length - 1 && day.status === 'reported'
-                ? TODAY_OPACITY
+              day.status === 'reported' && !day.isComplete
+                ? PARTIAL_DAY_OPACITY
                 : 1
             }>
             <DayBar

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { MetricUnit } from '../../domain/metrics';
 import type { DateRange, GameEvent, IsoDate } from '../../domain/types';
-import { DAY_STATUS_LABELS } from '../../utils/describeCoverage';
+import {
+  DAY_STATUS_LABELS,
+  describeReportedDay,
+} from '../../utils/describeCoverage';
 import { formatShortDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
 import { Column } from '../Layout/Layout';
@@ -37,10 +40,7 @@ function describeDay(day: ChartDay, today: IsoDate): string {
       DAY_STATUS_LABELS[day.status],
     );
   }
-  return joinDetails(
-    day.date === today ? 'Today so far' : formatShortDate(day.date),
-    day.value.description,
-  );
+  return joinDetails(describeReportedDay(day, today), day.value.description);
 }
 
 export function DailyBarChart({

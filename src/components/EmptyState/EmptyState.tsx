@@ -20,6 +20,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
+  secondaryAction?: Action;
   /** Shows `action` as the screen's main button. */
   isActionPrimary?: boolean;
 }
@@ -30,6 +31,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
   isActionPrimary,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
@@ -52,6 +54,7 @@ export function EmptyState({
           {message}
         </AppText>
         {action && !isActionPrimary && <PillButton {...action} />}
+        {secondaryAction && <PillButton {...secondaryAction} />}
       </Column>
       {action && isActionPrimary && <Button {...action} />}
     </Card>

@@ -16,7 +16,7 @@ export interface NotLoadedStateProps {
   appId: number | null;
   icon?: IconName;
   title: string;
-  /** Offered when a check cannot start. */
+  /** Offered besides a check. */
   action?: Action;
 }
 
@@ -48,8 +48,9 @@ export function NotLoadedState({
       action={
         canCheck && isCounted
           ? { label: 'Check now', onPress: startCheck }
-          : action
+          : undefined
       }
+      secondaryAction={action}
     />
   );
 }

@@ -2,10 +2,12 @@ import type {
   BottomSheetBackdropProps,
   BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from './styles';
+
+const DOUBLE_TAP_MS = 300;
 
 /** Keeps a screen reader inside the sheet. */
 export function SheetContainer({ children }: PropsWithChildren): ReactElement {
@@ -24,17 +26,26 @@ export function SheetBackdrop({
   onPress,
 }: BottomSheetBackdropProps & { onPress(): void }): ReactElement {
   const styles = useStyles();
+  const [mountedAt] = useState(Date.now);
   // animatedIndex runs from −1 (closed) to 0 (open).
   const fade = useAnimatedStyle(
     () => ({ opacity: animatedIndex.get() + 1 }),
     [animatedIndex],
   );
+
+  // The second tap of a double tap lands here while the sheet is still opening.
+  function closeIfOpen(): void {
+    if (Date.now() - mountedAt > DOUBLE_TAP_MS) {
+      onPress();
+    }
+  }
+
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fade]}>
       <Pressable
         role="button"
         aria-label="Close sheet"
-        onPress={onPress}
+        onPress={closeIfOpen}
         style={styles.backdrop}
       />
     </Animated.View>

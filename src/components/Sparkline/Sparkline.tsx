@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { ColorName } from '../../styles/colors';
-import { TODAY_OPACITY } from '../../styles/measures';
+import { PARTIAL_DAY_OPACITY } from '../../styles/measures';
 import { useColors } from '../../styles/theme';
 
 const MIN_BAR_HEIGHT = 2;
@@ -41,7 +41,9 @@ export function Sparkline({
               height={barHeight}
               rx={Math.min(step / 4.5, barHeight / 2, 7)}
               fill={colors[color]}
-              opacity={index === barHeights.length - 1 ? TODAY_OPACITY : 1}
+              opacity={
+                index === barHeights.length - 1 ? PARTIAL_DAY_OPACITY : 1
+              }
             />
           );
         })}

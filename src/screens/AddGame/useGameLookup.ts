@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import type { ErrorCode } from '../../domain/AppError';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useServices } from '../../hooks/useServices';
+import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import type { GameCandidate } from '../../services/valve/fetchGameCandidate';
 import { useAppDispatch } from '../../store/hooks';
 import { lookUpGame } from '../../store/thunks/games';
@@ -20,16 +21,18 @@ interface GameLookup {
 export function useGameLookup(typedAppId: number | null): GameLookup {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
+  const getUnmountSignal = useUnmountSignal();
   const [lookups] = useState(() => new Map<number, Promise<GameCandidate>>());
 
   const requestCandidate = useCallback(
     (appId: number) => {
-      const lookup = lookups.get(appId) ?? dispatch(lookUpGame(appId));
+      const lookup =
+        lookups.get(appId) ?? dispatch(lookUpGame(appId, getUnmountSignal()));
       lookups.set(appId, lookup);
       lookup.catch(() => lookups.delete(appId));
       return lookup;
     },
-    [dispatch, lookups],
+    [dispatch, lookups, getUnmountSignal],
   );
 
   const { value, isLoading, errorCode } = useAsyncValue(

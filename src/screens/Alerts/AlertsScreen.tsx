@@ -5,11 +5,11 @@ import { ScreenList } from '../../components/Screen/Screen';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { StackScreen } from '../../components/StackScreen/StackScreen';
 import { StatusBanner } from '../../components/StatusBanner/StatusBanner';
+import { useSystemStatus } from '../../hooks/useSystemStatus';
 import { useAppSelector } from '../../store/hooks';
 import { selectGames } from '../../store/selectors';
 import { SystemRows } from './SystemRows';
 import { ThresholdRow } from './ThresholdRow';
-import { useSystemStatus } from './useSystemStatus';
 
 export function AlertsScreen(): ReactElement {
   const games = useAppSelector(selectGames);

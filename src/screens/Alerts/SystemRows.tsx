@@ -8,11 +8,11 @@ import {
 } from '../../components/SettingsRow/SettingsRow';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
+import type { SystemStatus } from '../../hooks/useSystemStatus';
 import type { NotificationPermission } from '../../services/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasValidKey, selectSettings } from '../../store/selectors';
 import { setBackgroundEnabled } from '../../store/thunks/alerts';
-import type { SystemStatus } from './useSystemStatus';
 
 const PERMISSION_BADGES: Record<NotificationPermission, BadgeProps> = {
   granted: { label: 'Allowed', tone: 'positive' },

@@ -6,6 +6,7 @@ import { EmptyRange } from '../../components/EmptyRange/EmptyRange';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Row } from '../../components/Layout/Layout';
 import { LoadingCard } from '../../components/LoadingCard/LoadingCard';
+import { NoSalesState } from '../../components/NoSalesState/NoSalesState';
 import { ScreenList } from '../../components/Screen/Screen';
 import type { BreakdownRow, Grouping } from '../../domain/breakdown';
 import { OTHER_LABEL } from '../../domain/dimensionLabels';
@@ -15,6 +16,7 @@ import { useManualCheck } from '../../hooks/useManualCheck';
 import type { BreakdownRequest } from '../../services/reports/buildBreakdown';
 import { useAppSelector } from '../../store/hooks';
 import { selectDailyTotals } from '../../store/selectors';
+import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatMetric, formatQuantity } from '../../utils/formatNumbers';
@@ -49,6 +51,9 @@ export function BreakdownList({
   const totals = useAppSelector(state => selectDailyTotals(state, game.appId));
   const { notLoadedDayCount } = metric.summarizeRange([totals], range);
   const { rows, errorCode, reloadRows } = useBreakdown(request);
+  const noSalesReason = useAppSelector(state =>
+    selectNoSalesReason(state, game.appId),
+  );
   const listedRows = rows ?? [];
   const maxValue = Math.max(...listedRows.map(row => Math.abs(row.value)));
   const hasPlatformNote =
@@ -74,6 +79,9 @@ export function BreakdownList({
     }
     if (!rows) {
       return <LoadingCard />;
+    }
+    if (grouping.report === 'sales' && noSalesReason) {
+      return <NoSalesState reason={noSalesReason} />;
     }
     return hasReportsInRange(totals, grouping.report, range) ? (
       <EmptyState

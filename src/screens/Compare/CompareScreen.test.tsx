@@ -44,6 +44,16 @@ describe('Compare', () => {
     ).toBeVisible();
   });
 
+  it('shows no sales rows for an unreleased game', async () => {
+    await renderCheckedApp(({ account }) =>
+      account.setApp(APP_ID, { kind: 'unreleased' }),
+    );
+
+    await openTab('Compare');
+
+    expect(screen.getByText('Not on sale yet.')).toBeVisible();
+  });
+
   it('shows no change while a day is not loaded', async () => {
     await renderCheckedApp(({ account, valve }) => {
       account.setWishlist('2027-01-07', [{ adds: 50 }]);

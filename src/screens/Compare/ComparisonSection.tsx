@@ -4,16 +4,17 @@ import { Badge } from '../../components/Badge/Badge';
 import { Banner } from '../../components/Banner/Banner';
 import { RowGroup } from '../../components/Card/Card';
 import { EmptyRange } from '../../components/EmptyRange/EmptyRange';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { NoSalesState } from '../../components/NoSalesState/NoSalesState';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { compareWeeks, type ComparisonMode } from '../../domain/comparison';
+import { hasSalesRows } from '../../domain/noSalesReason';
 import { getRangeEndingOn, WEEK_DAY_COUNT } from '../../domain/reportDates';
 import { type Report, summarizeRange } from '../../domain/reports';
 import type { DailyTotals } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectReportDates, selectSettings } from '../../store/selectors';
+import { selectReportDates } from '../../store/selectors';
+import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
-import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { DAY_KIND_LABELS, formatDateRange } from '../../utils/formatDates';
 import type { ComparedFigure } from './comparedFigures';
 import { ComparisonRow } from './ComparisonRow';
@@ -35,11 +36,16 @@ export function ComparisonSection<Totals>({
   mode,
 }: ComparisonSectionProps<Totals>): ReactElement {
   const today = useAppSelector(selectReportDates)[report.kind];
-  const { hasSalesAccess } = useAppSelector(selectSettings);
+  const noSalesReason = useAppSelector(state =>
+    selectNoSalesReason(state, appId),
+  );
   const comparison = compareWeeks(report, games, today, mode);
   const isSales = report.kind === 'sales';
 
   function renderContent(): ReactElement {
+    if (isSales && noSalesReason && !games.some(hasSalesRows)) {
+      return <NoSalesState reason={noSalesReason} />;
+    }
     if (comparison && (comparison.current.totals || comparison.prior.totals)) {
       const coverageNote = describeNotLoadedDays(
         comparison.current.notLoadedDayCount +
@@ -69,15 +75,6 @@ export function ComparisonSection<Totals>({
             </Caption>
           )}
         </>
-      );
-    }
-    if (isSales && !hasSalesAccess) {
-      return (
-        <EmptyState
-          icon="key"
-          title="No sales to compare."
-          message={ERROR_MESSAGES.noSalesAccess}
-        />
       );
     }
     const { notLoadedDayCount } = summarizeRange(

@@ -94,6 +94,15 @@ describe('Dashboard', () => {
     ).toBeVisible();
   });
 
+  it('shows no player count that is more than a day old', async () => {
+    const phone = await renderCheckedApp(() => {});
+
+    phone.clock.advanceDays(2);
+    await settleApp(() => phone.services.lifecycle.enterForeground());
+
+    expect(getGameCard(APP_ID)).toHaveTextContent(/Playing now—/);
+  });
+
   it('runs a check on pull-to-refresh', async () => {
     const phone = await renderApp(await createConnectedPhone());
 

@@ -17,7 +17,7 @@ import {
   type MetricFigures,
   selectDashboardFigures,
 } from '../../store/selectors/dashboard';
-import { selectSharedNoSalesReason } from '../../store/selectors/noSalesReason';
+import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import type { Tone } from '../../styles/colors';
 import { estimateTextWidth } from '../../styles/typography';
 import {
@@ -114,7 +114,9 @@ function TotalCard({
 
 export function DashboardTotals(): ReactElement {
   const { metrics } = useAppSelector(selectDashboardFigures);
-  const noSalesReason = useAppSelector(selectSharedNoSalesReason);
+  const noSalesReason = useAppSelector(state =>
+    selectNoSalesReason(state, null),
+  );
   return (
     <>
       <Pair

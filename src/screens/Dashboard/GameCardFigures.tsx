@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Caption } from '../../components/AppText/AppText';
 import { Figure } from '../../components/Figure/Figure';
 import { Row } from '../../components/Layout/Layout';
+import { DAY_MS } from '../../config/durations';
 import { summarizeLastWeek } from '../../domain/dashboard';
 import { METRICS } from '../../domain/metrics';
 import { calculateWishlistBalance } from '../../domain/wishlistBalance';
@@ -16,6 +17,7 @@ import {
 import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
 import { getSignColor } from '../../styles/colors';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
+import { formatShortDate } from '../../utils/formatDates';
 import {
   addPlusSign,
   formatCount,
@@ -23,6 +25,9 @@ import {
   NO_VALUE,
 } from '../../utils/formatNumbers';
 import { useStyles } from './styles';
+
+/** An older count cannot be called "now". */
+const MAX_PLAYER_COUNT_AGE_MS = DAY_MS;
 
 interface CardFigureProps extends ComponentProps<typeof Figure> {
   label: string;
@@ -50,6 +55,13 @@ export function GameCardFigures({
   const today = useAppSelector(selectReportDates);
   const totals = useAppSelector(state => selectDailyTotals(state, appId));
   const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
+  const playerCount = useAppSelector(({ device }) => {
+    const players = snapshot.currentPlayers;
+    return players &&
+      device.currentTime - players.fetchedAt < MAX_PLAYER_COUNT_AGE_MS
+      ? players.value
+      : null;
+  });
   const wishlistWeek = summarizeLastWeek(METRICS.wishlist_net, [totals], today);
   const salesWeek = summarizeLastWeek(METRICS.net_usd, [totals], today);
   const noSalesReason = useAppSelector(state =>
@@ -97,14 +109,16 @@ export function GameCardFigures({
         )}
         <CardFigure
           label="Playing now"
-          text={formatMetric(
-            isReadOnly ? null : snapshot.currentPlayers?.value ?? null,
-            'count',
-          )}
+          text={formatMetric(playerCount, 'count')}
           isIncomplete={!isReadOnly && !snapshot.currentPlayers}
         />
       </Row>
       {coverageNote !== null && !isLoading && <Caption>{coverageNote}</Caption>}
+      {balance?.status === 'known' && coverageNote !== null && !isLoading && (
+        <Caption>
+          Total wishlists through {formatShortDate(balance.throughDate)}
+        </Caption>
+      )}
       {balance?.status === 'needsEntry' && (
         <Caption>Open this game to enter its total wishlists.</Caption>
       )}

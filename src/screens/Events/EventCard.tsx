@@ -21,25 +21,11 @@ interface EventCardProps {
   onPress(): void;
 }
 
-function renderTimingBadge(
-  { date, endDate }: GameEvent,
-  today: IsoDate,
-): ReactNode {
+function renderCountdown({ date }: GameEvent, today: IsoDate): ReactNode {
   const dayCount = countDaysBetween(today, date);
-  if (dayCount > 0) {
-    return (
-      <Badge
-        label={
-          dayCount === 1 ? 'tomorrow' : `in ${formatQuantity(dayCount, 'day')}`
-        }
-      />
-    );
-  }
-  return (
-    (endDate ?? date) >= today && (
-      <Badge label={endDate ? 'running' : 'today'} tone="positive" />
-    )
-  );
+  const label =
+    dayCount === 1 ? 'tomorrow' : `in ${formatQuantity(dayCount, 'day')}`;
+  return dayCount > 0 && <Badge label={label} />;
 }
 
 export function EventCard({
@@ -60,7 +46,7 @@ export function EventCard({
         <Row gap="md">
           <EventIcon type={type} />
           <Column grow>
-            <LabeledValue value={renderTimingBadge(event, today)}>
+            <LabeledValue value={renderCountdown(event, today)}>
               <AppText variant="item">{title}</AppText>
               <Caption>
                 {joinDetails(EVENT_STYLES[type].label, datesText)}

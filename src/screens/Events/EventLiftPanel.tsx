@@ -53,10 +53,17 @@ function describeMeasurement(lifts: EventLift[]): string {
     return 'Lift needs a complete event day, and 7 reported days before it.';
   }
   // The two reports' days end at different times, so their counts can differ.
-  const dayCounts = [...new Set(lifts.map(lift => lift.completeDayCount))];
-  return `${dayCounts
-    .map(count => formatQuantity(count, 'complete day'))
-    .join(' and ')}, against a typical day before.`;
+  const [dayCount = 0, salesDayCount = dayCount] = lifts.map(
+    lift => lift.completeDayCount,
+  );
+  const daysText =
+    dayCount === salesDayCount
+      ? formatQuantity(dayCount, 'complete day')
+      : `${formatQuantity(dayCount, 'GMT day')} and ${formatQuantity(
+          salesDayCount,
+          'PT day',
+        )}`;
+  return `${daysText}, against a typical day before.`;
 }
 
 export function EventLiftPanel({ event }: { event: GameEvent }): ReactElement {

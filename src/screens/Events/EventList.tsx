@@ -1,5 +1,3 @@
-import orderBy from 'lodash/orderBy';
-import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 import { AddButton } from '../../components/AddButton/AddButton';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -14,6 +12,7 @@ import { selectEvents, selectLocalDate } from '../../store/selectors';
 import type { EventDraft } from '../../store/thunks/events';
 import { EventCard } from './EventCard';
 import { EventSheet } from './EventSheet';
+import { getEventTiming, sortEvents } from './eventTiming';
 
 export function EventList({ appId }: { appId: number }): ReactElement {
   const { isPreview } = usePreviewMode();
@@ -23,10 +22,8 @@ export function EventList({ appId }: { appId: number }): ReactElement {
   );
   const [editedEvent, setEditedEvent] = useState<GameEvent | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const [upcomingEvents, pastEvents] = partition(
-    events,
-    event => event.date > today,
-  );
+  const sortedEvents = sortEvents(events, today);
+  const timings = sortedEvents.map(event => getEventTiming(event, today));
   const newEvent: EventDraft = {
     appId,
     type: 'announcement',
@@ -43,15 +40,12 @@ export function EventList({ appId }: { appId: number }): ReactElement {
       <ScreenList
         hasGaps
         hasAddButton
-        data={[
-          ...orderBy(upcomingEvents, ['date', 'title']),
-          ...orderBy(pastEvents, ['date', 'title'], ['desc']),
-        ]}
+        data={sortedEvents}
         keyExtractor={event => event.id}
         renderItem={({ item, index }) => (
           <Column gap="md">
-            {(index === 0 || index === upcomingEvents.length) && (
-              <SectionTitle title={item.date > today ? 'Upcoming' : 'Past'} />
+            {timings[index] !== timings[index - 1] && (
+              <SectionTitle title={getEventTiming(item, today)} />
             )}
             <EventCard
               event={item}

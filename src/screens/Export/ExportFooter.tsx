@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { ErrorText } from '../../components/ErrorText/ErrorText';
@@ -9,6 +9,7 @@ import { EXPORT_FORMATS } from '../../domain/csv/csvRows';
 import { METRICS } from '../../domain/metrics';
 import { getDailyTotals } from '../../domain/storedData';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import {
   countExportRows,
   type ExportRequest,
@@ -33,9 +34,9 @@ export function ExportFooter({
   const data = useAppSelector(state => state.data);
   const { runAction, isRunning, errorCode } = useAsyncAction();
   const [writtenRowCount, setWrittenRowCount] = useState(0);
-  const abortController = useRef<AbortController>(null);
+
   // The share sheet must not open after the user has left this screen.
-  useEffect(() => () => abortController.current?.abort(), []);
+  const getUnmountSignal = useUnmountSignal();
 
   const { report } = EXPORT_FORMATS[request.type];
   const rowCount = countExportRows(data, request);
@@ -45,20 +46,31 @@ export function ExportFooter({
     request.games.map(({ appId }) => getDailyTotals(data, appId)),
     request.range,
   );
-  const isRangeEmpty =
-    rowCount === 0 && notLoadedDayCount === 0 && request.games.length > 0;
+
+  function describeOmissions(): string | null {
+    if (report === 'sales' && !data.settings.hasSalesAccess) {
+      return ERROR_MESSAGES.noSalesAccess;
+    }
+    if (notLoadedDayCount > 0) {
+      const daysText = describeNotLoadedDays(notLoadedDayCount);
+      return `${daysText}, and left out of the file.`;
+    }
+    return rowCount === 0 && request.games.length > 0
+      ? EMPTY_RANGE_MESSAGE
+      : null;
+  }
 
   function exportFile(): Promise<void> {
-    abortController.current = new AbortController();
     setWrittenRowCount(0);
     return dispatch(
       shareCsv(request, {
-        signal: abortController.current.signal,
+        signal: getUnmountSignal(),
         onProgress: setWrittenRowCount,
       }),
     );
   }
 
+  const omissionNote = describeOmissions();
   return (
     <ScreenFooter>
       <AppText align="center" color="textSecondary">
@@ -67,12 +79,11 @@ export function ExportFooter({
         </AppText>{' '}
         · {joinDetails(formatDateRange(request.range), DAY_KIND_LABELS[report])}
       </AppText>
-      {notLoadedDayCount > 0 && (
+      {omissionNote !== null && (
         <Caption align="center" color="warning">
-          {describeNotLoadedDays(notLoadedDayCount)}, and left out of the file.
+          {omissionNote}
         </Caption>
       )}
-      {isRangeEmpty && <Caption align="center">{EMPTY_RANGE_MESSAGE}</Caption>}
       <ErrorText
         message={
           isOverLimit

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Row } from '../../components/Layout/Layout';
-import type { ReportDay } from '../../domain/types';
-import { DAY_STATUS_LABELS } from '../../utils/describeCoverage';
+import type { IsoDate, ReportDay } from '../../domain/types';
+import {
+  DAY_STATUS_LABELS,
+  describeReportedDay,
+} from '../../utils/describeCoverage';
 import { formatShortDate } from '../../utils/formatDates';
 import { styles } from './styles';
 import { DATE_COLUMN_WIDTH, type TableColumn } from './tableLayout';
@@ -63,7 +66,7 @@ function StackedCells({
 
 interface TableRowProps<Totals> {
   day: ReportDay<Totals>;
-  isToday: boolean;
+  today: IsoDate;
   /** The last one is the row's main figure. */
   columns: TableColumn<Totals>[];
   /** Figures for a second line. */
@@ -73,12 +76,12 @@ interface TableRowProps<Totals> {
 
 export function TableRow<Totals>({
   day,
-  isToday,
+  today,
   columns,
   details,
   columnWidths,
 }: TableRowProps<Totals>): ReactElement {
-  const dateText = isToday ? 'Today' : formatShortDate(day.date);
+  const dateText = day.date === today ? 'Today' : formatShortDate(day.date);
   if (day.status !== 'reported') {
     return (
       <Row accessible justify="space-between" style={styles.tableRow}>
@@ -114,7 +117,9 @@ export function TableRow<Totals>({
             ))}
           </View>
           <View style={styles.tableDetails}>
-            {isToday && <Caption style={styles.todayNote}>so far</Caption>}
+            {!day.isComplete && (
+              <Caption style={styles.todayNote}>so far</Caption>
+            )}
             {descriptions.slice(columns.length).map(description => (
               <Caption key={description}>{description}</Caption>
             ))}
@@ -122,7 +127,7 @@ export function TableRow<Totals>({
         </>
       ) : (
         <StackedCells
-          dateText={isToday ? 'Today so far' : dateText}
+          dateText={describeReportedDay(day, today)}
           cells={cells}
         />
       )}

@@ -72,6 +72,31 @@ describe('Wishlist', () => {
     expect(screen.getByTestId('range-total')).toHaveTextContent('40');
   });
 
+  it('marks a past day that was fetched before it ended', async () => {
+    const phone = await renderCheckedApp(({ account }) =>
+      account.setWishlist('2027-01-09', [{ adds: 5 }]),
+    );
+    await openSegment('Wishlist');
+
+    phone.clock.advanceDays(1);
+    await settleApp(() => phone.services.lifecycle.enterForeground());
+
+    expect(screen.getByLabelText(/^Jan 9: Adds 5/)).toHaveTextContent(/so far/);
+  });
+
+  it('reaches stored days when the last 7 are not loaded', async () => {
+    const phone = await renderCheckedApp(({ account }) =>
+      account.setWishlist('2027-01-08', [{ adds: 40 }]),
+    );
+    phone.clock.advanceDays(10);
+    await settleApp(() => phone.services.lifecycle.enterForeground());
+    await openSegment('Wishlist');
+
+    await pressButton('Show 90 days');
+
+    expect(screen.getByTestId('range-total')).toHaveTextContent('40');
+  });
+
   it('adds today to the total that the user enters', async () => {
     await renderCheckedApp(({ account }) =>
       account.setWishlist('2027-01-09', [

@@ -88,7 +88,7 @@ export function ReportView<Totals>({
         <ListCell isLast={index === days.length - 1}>
           <TableRow
             day={item}
-            isToday={item.date === today}
+            today={today}
             columns={columns}
             details={details}
             columnWidths={columnWidths}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner/Banner';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import type { IconName } from '../../components/Icon/Icon';
+import { NoSalesState } from '../../components/NoSalesState/NoSalesState';
 import { ScreenScroll } from '../../components/Screen/Screen';
-import type { NoSalesReason } from '../../domain/noSalesReason';
+import { hasSalesRows } from '../../domain/noSalesReason';
 import { SALES_REPORT } from '../../domain/reports';
 import type { SalesTotals } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
@@ -13,7 +12,6 @@ import {
   selectStoreSnapshot,
 } from '../../store/selectors';
 import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
-import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { formatCount, formatUsd } from '../../utils/formatNumbers';
 import type { ReportSegmentProps } from './ChartCard';
 import { GameBanners } from './GameBanners';
@@ -43,28 +41,6 @@ const PRESENTATION: ReportPresentation<SalesTotals> = {
   ],
 };
 
-const NO_SALES_TEXTS: Record<
-  NoSalesReason,
-  { icon: IconName; title: string; message: string }
-> = {
-  unreleased: {
-    icon: 'rocket',
-    title: 'Not on sale yet.',
-    message: 'Sales appear here once the game is released.',
-  },
-  dlc: {
-    icon: 'puzzle-piece',
-    title: 'This is a DLC.',
-    message:
-      'Steam reports its sales under the base game. Track that game and break its sales down by package.',
-  },
-  noSalesAccess: {
-    icon: 'key',
-    title: 'No sales to show.',
-    message: ERROR_MESSAGES.noSalesAccess,
-  },
-};
-
 export function SalesSegment(props: ReportSegmentProps): ReactElement {
   const { appId } = props;
   const totals = useAppSelector(state => selectDailyTotals(state, appId));
@@ -73,15 +49,13 @@ export function SalesSegment(props: ReportSegmentProps): ReactElement {
   const noSalesReason = useAppSelector(state =>
     selectNoSalesReason(state, appId),
   );
-  // A game without revenue can still have key activations.
-  const hasRows = Object.keys(totals.sales.days).length > 0;
 
-  if (noSalesReason && !hasRows) {
+  if (noSalesReason && !hasSalesRows(totals)) {
     return (
       <ScreenScroll>
         <GameBanners appId={appId} />
-        <EmptyState
-          {...NO_SALES_TEXTS[hasSalesAccess ? noSalesReason : 'noSalesAccess']}
+        <NoSalesState
+          reason={hasSalesAccess ? noSalesReason : 'noSalesAccess'}
         />
       </ScreenScroll>
     );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AddGameButton } from '../../components/AddGameButton/AddGameButton';
 import { AppText, Caption } from '../../components/AppText/AppText';
@@ -93,6 +93,8 @@ function GameRow({ game, index, isLast }: GameRowProps): ReactElement {
   );
 }
 
+const MemoizedGameRow = memo(GameRow);
+
 export function GamesScreen(): ReactElement {
   const games = useAppSelector(selectGames);
   const { gameLimit } = useAppSelector(selectPlanLimits);
@@ -103,7 +105,7 @@ export function GamesScreen(): ReactElement {
         keyExtractor={game => String(game.appId)}
         renderItem={({ item, index }) => (
           <ListCell isFirst={index === 0} isLast={index === games.length - 1}>
-            <GameRow
+            <MemoizedGameRow
               game={item}
               index={index}
               isLast={index === games.length - 1}

@@ -14,14 +14,18 @@ import { ALL_GAMES_OPTION } from '../../components/Select/gameOptions';
 import { Touchable } from '../../components/Touchable/Touchable';
 import type { GoalStatus } from '../../domain/goalPace';
 import { METRICS } from '../../domain/metrics';
+import type { Goal } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectDailyTotals,
   selectGame,
   selectReportDates,
+  selectSettings,
 } from '../../store/selectors';
 import type { GoalFigures } from '../../store/selectors/goals';
+import type { RootState } from '../../store/types';
 import { OUTSIDE_ACCOUNT_MESSAGE } from '../../utils/describeCoverage';
+import { ERROR_MESSAGES } from '../../utils/errorMessages';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { formatNearbyDate } from '../../utils/formatDates';
 import { formatMetric } from '../../utils/formatNumbers';
@@ -73,6 +77,19 @@ function GoalProgressFigures({ goal, progress }: GoalFigures): ReactElement {
   );
 }
 
+/** Why the key cannot measure the goal; null when it can. */
+function describeAccessProblem(
+  state: RootState,
+  { appId, metric }: Goal,
+): string | null {
+  if (appId !== null && selectDailyTotals(state, appId).isOutsideAccount) {
+    return OUTSIDE_ACCOUNT_MESSAGE;
+  }
+  const lacksSales =
+    METRICS[metric].report === 'sales' && !selectSettings(state).hasSalesAccess;
+  return lacksSales ? ERROR_MESSAGES.noSalesAccess : null;
+}
+
 export function GoalCard({
   figures,
   onPress,
@@ -80,23 +97,16 @@ export function GoalCard({
   figures: GoalFigures;
   onPress(): void;
 }): ReactElement {
-  const { goal, progress, pace } = figures;
+  const { goal, pace, needsCheck } = figures;
   const { report } = METRICS[goal.metric];
   const today = useAppSelector(selectReportDates)[report];
   const gameName = useAppSelector(
     state => selectGame(state, goal.appId)?.name ?? ALL_GAMES_OPTION.label,
   );
-  const isOutsideAccount = useAppSelector(
-    state =>
-      goal.appId !== null &&
-      selectDailyTotals(state, goal.appId).isOutsideAccount,
+  const accessProblem = useAppSelector(state =>
+    describeAccessProblem(state, goal),
   );
-  // Days that are not loaded yet could still change these two.
-  const isUncertain =
-    progress.notLoadedDayCount > 0 &&
-    (pace.status === 'behind' || pace.status === 'overdue');
-  const badge =
-    isOutsideAccount || isUncertain ? null : STATUS_BADGES[pace.status];
+  const badge = accessProblem || needsCheck ? null : STATUS_BADGES[pace.status];
   const hasPace = pace.status !== 'reached' && pace.status !== 'overdue';
   return (
     <Card style={styles.card}>
@@ -115,11 +125,11 @@ export function GoalCard({
             )}
           </Caption>
         </LabeledValue>
-        {!isOutsideAccount && <GoalProgressFigures {...figures} />}
+        {!accessProblem && <GoalProgressFigures {...figures} />}
       </Touchable>
-      {isOutsideAccount ? (
+      {accessProblem ? (
         <Caption color="warning" style={styles.pace}>
-          {OUTSIDE_ACCOUNT_MESSAGE}
+          {accessProblem}
         </Caption>
       ) : (
         <Explainable explanation={hasPace ? EXPLANATIONS.goalPace : undefined}>

@@ -5,6 +5,7 @@ import {
   pressControl,
   renderApp,
   renderCheckedApp,
+  settleApp,
   typeText,
 } from '../../../test/appDriver';
 import { GOAL_DRAFT } from '../../../test/fixtures/drafts';
@@ -75,6 +76,33 @@ describe('Goals', () => {
       expect(screen.getByText(expectedText)).toBeVisible();
     },
   );
+
+  it('is not overdue until a check has seen the whole deadline day', async () => {
+    const phone = await openGoal({ deadline: '2027-01-09' });
+    phone.account.setWishlist('2027-01-09', [{ adds: 1 }]);
+    await settleApp(() => phone.runCheck());
+
+    phone.clock.advanceDays(1);
+    await settleApp(() => phone.services.lifecycle.enterForeground());
+
+    expect(screen.queryByText('Overdue')).toBeNull();
+    expect(screen.getByText(/^The deadline has passed/)).toBeVisible();
+  });
+
+  it('shows no $0 for a sales goal when the key returns no sales', async () => {
+    await renderCheckedApp(
+      async ({ account, dispatch }) => {
+        account.hasSalesAccess = false;
+        await dispatch(addGoal({ ...GOAL_DRAFT, metric: 'net_usd' }));
+      },
+      { isPro: true },
+    );
+
+    await openTab('Goals');
+
+    expect(screen.getByText(/^This key returns no sales/)).toBeVisible();
+    expect(screen.queryByText(/\$0/)).toBeNull();
+  });
 
   it('caps the percentage at 100', async () => {
     await openGoal({ target: 250 });

@@ -53,7 +53,7 @@ function describeProjection(
 }
 
 export function describePace(
-  { goal, progress, pace }: GoalFigures,
+  { goal, progress, pace, needsCheck }: GoalFigures,
   today: IsoDate,
 ): string {
   const { unit } = METRICS[goal.metric];
@@ -64,10 +64,10 @@ export function describePace(
       : `Reached more than ${RETENTION_DAY_COUNT} days ago`;
   }
   if (status === 'overdue') {
-    return `Ended ${formatMetric(
-      goal.target - progress.value,
-      unit,
-    )} short of the target`;
+    const shortfall = formatMetric(goal.target - progress.value, unit);
+    return needsCheck
+      ? 'The deadline has passed. The next check shows how it ended.'
+      : `Ended ${shortfall} short of the target`;
   }
   const projection = describeProjection(pace, unit, today);
   if (requiredDailyRate === null) {

@@ -7,6 +7,7 @@ import { ScreenFooter, ScreenScroll } from '../../components/Screen/Screen';
 import { StepList } from '../../components/StepList/StepList';
 import { TextField } from '../../components/TextField/TextField';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { useAppDispatch } from '../../store/hooks';
 import { connectApiKey } from '../../store/thunks/apiKey';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
@@ -26,6 +27,8 @@ export function KeyForm({
   onConnected,
 }: KeyFormProps): ReactElement {
   const dispatch = useAppDispatch();
+  // Going back cancels the request, so that a late answer stores no key.
+  const getUnmountSignal = useUnmountSignal();
   const [text, setText] = useState('');
   const [isKeyVisible, setIsKeyVisible] = useState(false);
   const { runAction, isRunning, errorCode, clearError } = useAsyncAction();
@@ -37,7 +40,9 @@ export function KeyForm({
 
   function verifyKey(): void {
     Keyboard.dismiss();
-    runAction(() => dispatch(connectApiKey(text)).then(onConnected));
+    runAction(() =>
+      dispatch(connectApiKey(text, getUnmountSignal())).then(onConnected),
+    );
   }
 
   return (

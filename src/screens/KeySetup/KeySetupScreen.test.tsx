@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  getControl,
   openSetting,
   pressButton,
   renderApp,
+  settleApp,
   typeText,
 } from '../../../test/appDriver';
 import { API_KEY, createConnectedPhone } from '../../../test/TestPhone';
@@ -45,6 +47,19 @@ describe('Key setup', () => {
     await verifyKey(API_KEY);
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  it('stores no key when the user leaves before Valve answers', async () => {
+    const phone = await renderApp();
+    phone.valve.latencyMs = 5000;
+    await pressButton('Connect key');
+    await typeText('Financial API key', API_KEY);
+
+    fireEvent.press(getControl('button', 'Verify'));
+    fireEvent.press(getControl('button', 'Back'));
+    await settleApp();
+
+    expect(phone.services.keychain.apiKey).toBeNull();
   });
 
   it('accepts a rejected key again through Try again', async () => {

@@ -18,7 +18,7 @@ export function KeySetupScreen({
   );
 
   function continueAfterConnecting(): void {
-    // The user may have gone back while Valve was answering.
+    // The user may have gone back while the key was being stored.
     if (!navigation.isFocused()) {
       return;
     }

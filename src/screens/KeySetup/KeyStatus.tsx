@@ -7,7 +7,7 @@ import { InfoRow } from '../../components/InfoRow/InfoRow';
 import { ScreenFooter, ScreenScroll } from '../../components/Screen/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors';
+import { selectHasProFeatures, selectSettings } from '../../store/selectors';
 import { showToast } from '../../store/slices/toastSlice';
 import { removeApiKey, retryStoredApiKey } from '../../store/thunks/apiKey';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
@@ -16,8 +16,20 @@ import { KeyWarning } from './KeyWarning';
 export function KeyStatus({ onReplace }: { onReplace(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const { isKeyRejected, hasSalesAccess } = useAppSelector(selectSettings);
+  const hasProFeatures = useAppSelector(selectHasProFeatures);
   const [isRemoveDialogOpen, setIsRemoveDialogOpen] = useState(false);
   const { runAction, isRunning, errorCode } = useAsyncAction();
+
+  async function retryKey(): Promise<void> {
+    await dispatch(retryStoredApiKey());
+    dispatch(
+      showToast(
+        hasProFeatures
+          ? 'Key accepted. Turn background checks on again in Alerts.'
+          : 'Key accepted',
+      ),
+    );
+  }
 
   async function removeKey(): Promise<void> {
     await dispatch(removeApiKey());
@@ -66,7 +78,7 @@ export function KeyStatus({ onReplace }: { onReplace(): void }): ReactElement {
           <Button
             label="Try again"
             isBusy={isRunning}
-            onPress={() => runAction(() => dispatch(retryStoredApiKey()))}
+            onPress={() => runAction(retryKey)}
           />
         )}
         <Button label="Replace key" variant="secondary" onPress={onReplace} />

@@ -11,17 +11,15 @@ import {
   selectEntitlement,
   selectGameCount,
   selectPlanLimits,
-  selectSettings,
 } from '../../store/selectors';
 import { joinDetails } from '../../utils/formatText';
 
 function KeyBadge(): ReactElement {
-  const { hasOwnKey } = usePreviewMode();
-  const { isKeyRejected } = useAppSelector(selectSettings);
+  const { hasOwnKey, isOwnKeyRejected } = usePreviewMode();
   if (!hasOwnKey) {
     return <Badge label="Not connected" />;
   }
-  return isKeyRejected ? (
+  return isOwnKeyRejected ? (
     <Badge label="Rejected" tone="negative" />
   ) : (
     <Badge label="Connected" tone="positive" />

@@ -13,6 +13,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { usePreviewMode } from '../../hooks/usePreviewMode';
+import { useSystemStatus } from '../../hooks/useSystemStatus';
 import { useAppSelector } from '../../store/hooks';
 import { selectGames, selectHasProFeatures } from '../../store/selectors';
 import { AccountRows } from './AccountRows';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
   const showError = useErrorToast();
   const { isPreview, enterPreview, leavePreview } = usePreviewMode();
   const hasProFeatures = useAppSelector(selectHasProFeatures);
+  const { permission } = useSystemStatus();
   const hasAlerts = useAppSelector(selectGames).some(
     game => game.alertThreshold !== null,
   );
@@ -40,7 +42,9 @@ export function SettingsScreen(): ReactElement {
           <SettingsRow
             icon="bell"
             label="Alerts"
-            value={proBadge ?? (hasAlerts ? 'On' : 'Off')}
+            value={
+              proBadge ?? (hasAlerts && permission !== 'denied' ? 'On' : 'Off')
+            }
             onPress={() => navigation.navigate('Alerts')}
           />
           <SettingsRow

@@ -16,12 +16,15 @@ export interface GameCandidate {
 export async function fetchGameCandidate(
   services: Services,
   appId: number,
+  signal?: AbortSignal,
 ): Promise<GameCandidate> {
   const client = await openStoredKeyClient(services, {
+    signal,
     retryDelaysMs: RETRY_DELAYS_MS,
   });
   // The name is optional, so the user does not wait for its retries.
   const listingClient = await openStoredKeyClient(services, {
+    signal,
     retryDelaysMs: [],
   });
   const fetchedAt = services.clock.getTime();

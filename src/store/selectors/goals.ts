@@ -3,8 +3,10 @@ import { calculateGoalPace, type GoalPace } from '../../domain/goalPace';
 import {
   calculateGoalProgress,
   type GoalProgress,
+  listGoalGames,
 } from '../../domain/goalProgress';
-import type { Goal } from '../../domain/types';
+import { METRICS } from '../../domain/metrics';
+import type { Goal, ReportDates, TotalsByAppId } from '../../domain/types';
 import type { RootState } from '../types';
 import { selectCountedTotals, selectReportDates } from '.';
 
@@ -12,6 +14,25 @@ export interface GoalFigures {
   goal: Goal;
   progress: GoalProgress;
   pace: GoalPace;
+  /** The goal looks behind or overdue, but a check could still change that. */
+  needsCheck: boolean;
+}
+
+function isDeadlineIncomplete(
+  goal: Goal,
+  totals: TotalsByAppId,
+  today: ReportDates,
+): boolean {
+  const metric = METRICS[goal.metric];
+  const games = listGoalGames(goal, totals).map(([, game]) => game);
+  const completeDate = metric.findLatestCompleteDate(
+    games,
+    today[metric.report],
+  );
+  return (
+    completeDate === null ||
+    (goal.deadline !== null && completeDate < goal.deadline)
+  );
 }
 
 export const selectGoalFigures = createSelector(
@@ -23,10 +44,12 @@ export const selectGoalFigures = createSelector(
   (goals, totals, today): GoalFigures[] =>
     goals.map(goal => {
       const progress = calculateGoalProgress(goal, totals, today);
-      return {
-        goal,
-        progress,
-        pace: calculateGoalPace(goal, progress.value, totals, today),
-      };
+      const pace = calculateGoalPace(goal, progress.value, totals, today);
+      const lacksDays = progress.notLoadedDayCount > 0;
+      const needsCheck =
+        pace.status === 'overdue'
+          ? lacksDays || isDeadlineIncomplete(goal, totals, today)
+          : pace.status === 'behind' && lacksDays;
+      return { goal, progress, pace, needsCheck };
     }),
 );

@@ -10,23 +10,22 @@ import {
   selectStoreSnapshot,
 } from '.';
 
+/** A null `appId` means all counted games, which have a reason only if each does. */
 export function selectNoSalesReason(
   state: RootState,
-  appId: number,
+  appId: number | null,
 ): NoSalesReason | null {
-  return findNoSalesReason(
-    selectDailyTotals(state, appId),
-    selectStoreSnapshot(state, appId),
-    selectSettings(state).hasSalesAccess,
-  );
-}
-
-/** The first counted game's reason; null unless every counted game has one. */
-export function selectSharedNoSalesReason(
-  state: RootState,
-): NoSalesReason | null {
-  const reasons = [...selectCountedTotals(state).keys()].map(appId =>
-    selectNoSalesReason(state, appId),
-  );
-  return reasons.includes(null) ? null : reasons[0] ?? null;
+  const { hasSalesAccess } = selectSettings(state);
+  const appIds =
+    appId === null ? [...selectCountedTotals(state).keys()] : [appId];
+  const findReason = (id: number): NoSalesReason | null =>
+    findNoSalesReason(
+      selectDailyTotals(state, id),
+      selectStoreSnapshot(state, id),
+      hasSalesAccess,
+    );
+  const [firstAppId] = appIds;
+  return firstAppId !== undefined && appIds.every(findReason)
+    ? findReason(firstAppId)
+    : null;
 }

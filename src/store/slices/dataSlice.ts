@@ -1,8 +1,18 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  SHOULD_AUTOBATCH,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { EMPTY_STORED_DATA, type StoredData } from '../../domain/storedData';
 
 /** Dispatched by the database after each successful read or write. */
-export const replaceData = createAction<StoredData>('data/replaceData');
+export const replaceData = createAction(
+  'data/replaceData',
+  (data: StoredData, isBatched: boolean = false) => ({
+    payload: data,
+    meta: { [SHOULD_AUTOBATCH]: isBatched },
+  }),
+);
 
 /** Not `createSlice`, whose Immer would traverse and freeze every stored day. */
 export function reduceData(

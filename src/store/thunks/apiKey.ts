@@ -39,7 +39,7 @@ export const storeApiKey =
 
 /** Verifies the key with one request, and stores it only if Valve accepts it. */
 export const connectApiKey =
-  (input: string): AppThunk =>
+  (input: string, signal?: AbortSignal): AppThunk =>
   async (dispatch, getState, { services: { httpAdapter, clock } }) => {
     const apiKey = parseApiKey(input);
     if (apiKey === null) {
@@ -51,6 +51,7 @@ export const connectApiKey =
     const client = createValveClient(apiKey, {
       httpAdapter,
       clock,
+      signal,
       retryDelaysMs: [],
     });
     await client.fetchChangedDates(INITIAL_WATERMARK);

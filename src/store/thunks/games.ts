@@ -57,7 +57,7 @@ function appendGame(
 
 /** Proves access with one wishlist request, and reads the store name. */
 export const lookUpGame =
-  (appId: number): AppThunk<GameCandidate> =>
+  (appId: number, signal?: AbortSignal): AppThunk<GameCandidate> =>
   async (_dispatch, getState, { services, database }) => {
     assertCanAddGame(database.getData(), appId);
     if (selectIsOffline(getState())) {
@@ -73,7 +73,7 @@ export const lookUpGame =
       );
     }
     try {
-      return await fetchGameCandidate(services, appId);
+      return await fetchGameCandidate(services, appId, signal);
     } catch (error) {
       if (getErrorCode(error) === 'keyRejected') {
         await database.updateData(markKeyRejected);
@@ -117,6 +117,8 @@ export const moveGame = (appId: number, targetIndex: number): AppThunk =>
     );
     return {
       ...data,
-      games: games.map((game, sortOrder) => ({ ...game, sortOrder })),
+      games: games.map((game, sortOrder) =>
+        game.sortOrder === sortOrder ? game : { ...game, sortOrder },
+      ),
     };
   });

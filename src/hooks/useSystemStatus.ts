@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from 'react';
-import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { useErrorToast } from '../../hooks/useErrorToast';
-import { useServices } from '../../hooks/useServices';
-import type { NotificationPermission } from '../../services/types';
-import { useAppDispatch } from '../../store/hooks';
-import { requestNotificationPermission } from '../../store/thunks/alerts';
+import type { NotificationPermission } from '../services/types';
+import { useAppDispatch } from '../store/hooks';
+import { requestNotificationPermission } from '../store/thunks/alerts';
+import { useAsyncValue } from './useAsyncValue';
+import { useErrorToast } from './useErrorToast';
+import { useServices } from './useServices';
 
 export interface SystemStatus {
   /** Undefined until the system has answered. */
