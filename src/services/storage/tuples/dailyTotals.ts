@@ -94,21 +94,19 @@ function decodeWishlist({
   ...wishlist
 }: EncodedWishlist): WishlistHistory {
   const days: WishlistHistory['days'] = {};
-  for (const tuple of emptyDays) {
+  emptyDays.forEach(tuple => {
     days[tuple[0]] = { fetchedAt: tuple[1], rowCount: 0, totals: null };
-  }
-  for (const tuple of wishlist.days) {
-    days[tuple[0]] = {
-      fetchedAt: tuple[1],
-      rowCount: tuple[2],
-      totals: {
-        adds: tuple[3],
-        removes: tuple[4],
-        purchases: tuple[5],
-        gifts: tuple[6],
-      },
+  });
+  wishlist.days.forEach(tuple => {
+    // Without a JIT, two flat object literals are faster than a nested one.
+    const totals = {
+      adds: tuple[3],
+      removes: tuple[4],
+      purchases: tuple[5],
+      gifts: tuple[6],
     };
-  }
+    days[tuple[0]] = { fetchedAt: tuple[1], rowCount: tuple[2], totals };
+  });
   return { ...wishlist, days };
 }
 
@@ -138,25 +136,22 @@ function encodeSales({ days, syncState }: SalesHistory): EncodedSales {
 
 function decodeSales(sales: EncodedSales): SalesHistory {
   const days: SalesHistory['days'] = {};
-  for (const tuple of sales.days) {
-    days[tuple[0]] = {
-      fetchedAt: tuple[1],
-      rowCount: tuple[2],
-      totals: {
-        grossUsd: tuple[3],
-        returnsUsd: tuple[4],
-        taxUsd: tuple[5],
-        netUsd: tuple[6],
-        unitsSold: tuple[7],
-        unitsReturned: tuple[8],
-        unitsDiscounted: tuple[9],
-        discountPctSum: tuple[10],
-        keyActivations: tuple[11],
-        tier1NetUsd: tuple[12],
-        tier2NetUsd: tuple[13],
-      },
+  sales.days.forEach(tuple => {
+    const totals = {
+      grossUsd: tuple[3],
+      returnsUsd: tuple[4],
+      taxUsd: tuple[5],
+      netUsd: tuple[6],
+      unitsSold: tuple[7],
+      unitsReturned: tuple[8],
+      unitsDiscounted: tuple[9],
+      discountPctSum: tuple[10],
+      keyActivations: tuple[11],
+      tier1NetUsd: tuple[12],
+      tier2NetUsd: tuple[13],
     };
-  }
+    days[tuple[0]] = { fetchedAt: tuple[1], rowCount: tuple[2], totals };
+  });
   return { days, syncState: sales.syncState };
 }
 
