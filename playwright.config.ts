@@ -32,7 +32,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npm run -s dev -- --port ${PORT} --strictPort --logLevel error`,
+    command: `npm run -s dev -- --mode test --port ${PORT} --strictPort --logLevel error`,
     cwd: __dirname,
     url: `http://127.0.0.1:${PORT}`,
   },

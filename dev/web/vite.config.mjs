@@ -12,8 +12,10 @@ const extensions = [
   '.json',
 ];
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  // Two servers cannot share a cache, and the tests start their own.
+  cacheDir: `../../node_modules/.vite/${mode}`,
   server: { host: '127.0.0.1' },
   define: { global: 'globalThis', __DEV__: 'true' },
   resolve: {
@@ -24,4 +26,4 @@ export default defineConfig({
     // react-native-progress has JSX in .js files.
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
   },
-});
+}));
