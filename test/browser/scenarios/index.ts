@@ -7,7 +7,7 @@ import {
 } from './proScenarios';
 import type { Scenario } from './types';
 
-/** Together these reach every screen and state. */
+/** Together these reach every screen. */
 export const SCENARIOS: Record<string, Scenario> = {
   'preview-reports': visitPreviewReports,
   'preview-tabs': visitPreviewTabs,
