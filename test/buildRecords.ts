@@ -1,8 +1,14 @@
-import mapValues from 'lodash/mapValues';
+import { listFields } from '../src/domain/columns';
+import { createDayTable, setStoredDay } from '../src/domain/dayTable';
 import { addDays } from '../src/domain/reportDates';
+import {
+  convertToSalesColumns,
+  sumSalesColumns,
+} from '../src/domain/salesColumns';
 import { ZERO_SALES_TOTALS } from '../src/domain/salesTotals';
 import type {
   DailyTotals,
+  DayTable,
   Game,
   GameEvent,
   Goal,
@@ -10,6 +16,7 @@ import type {
   ReportDates,
   SalesRow,
   SalesTotals,
+  Timestamp,
   WishlistTotals,
 } from '../src/domain/types';
 import { ZERO_WISHLIST_TOTALS } from '../src/domain/wishlistTotals';
@@ -44,6 +51,19 @@ export function buildWishlistTotals(
   return { ...ZERO_WISHLIST_TOTALS, ...fields };
 }
 
+function buildDayTable<Totals extends Record<keyof Totals, number>>(
+  zeroTotals: Totals,
+  fieldsByDate: Record<IsoDate, Partial<Totals> | null>,
+  fetchedAt: Timestamp,
+): DayTable<Totals> {
+  let table = createDayTable<Totals>(listFields(zeroTotals));
+  for (const [date, fields] of Object.entries(fieldsByDate)) {
+    const totals = fields && { ...zeroTotals, ...fields };
+    table = setStoredDay(table, date, { totals, fetchedAt, rowCount: 1 });
+  }
+  return table;
+}
+
 export function buildDailyTotals({
   wishlist,
   sales,
@@ -61,20 +81,12 @@ export function buildDailyTotals({
   };
   return {
     wishlist: {
-      days: mapValues(wishlist, fields => ({
-        totals: fields && buildWishlistTotals(fields),
-        fetchedAt,
-        rowCount: fields ? 1 : 0,
-      })),
+      days: buildDayTable(ZERO_WISHLIST_TOTALS, wishlist ?? {}, fetchedAt),
       firstDate: firstDate ?? null,
       balanceCheckpoint: null,
     },
     sales: {
-      days: mapValues(sales, fields => ({
-        totals: buildSalesTotals(fields),
-        fetchedAt,
-        rowCount: 1,
-      })),
+      days: buildDayTable(ZERO_SALES_TOTALS, sales ?? {}, fetchedAt),
       syncState: sales ? syncState : null,
     },
     isOutsideAccount,
@@ -112,6 +124,10 @@ export function buildSalesRow(fields: Partial<SalesRow> = {}): SalesRow {
     netUsd: 0,
     ...fields,
   };
+}
+
+export function sumSalesRows(rows: SalesRow[]): SalesTotals {
+  return sumSalesColumns(convertToSalesColumns(rows));
 }
 
 export function buildGame(fields: Partial<Game> = {}): Game {

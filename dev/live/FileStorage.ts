@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { decodeValue } from '../../src/services/storage/decodeValue';
 import { MemoryStorage } from '../../src/services/storage/MemoryStorage';
 
-const stateSchema = z.object({
-  apiKeyHash: z.string(),
-  entries: z.record(z.string(), z.string()),
+const stateSchema = v.object({
+  apiKeyHash: v.string(),
+  entries: v.record(v.string(), v.string()),
 });
-type State = z.output<typeof stateSchema>;
+type State = v.InferOutput<typeof stateSchema>;
 
 function hashApiKey(apiKey: string): string {
   return createHash('sha256').update(apiKey.toUpperCase()).digest('hex');
@@ -16,7 +16,7 @@ function hashApiKey(apiKey: string): string {
 
 function readState(path: string | undefined): State | null {
   const text = path && existsSync(path) ? readFileSync(path, 'utf8') : '';
-  const state = decodeValue(text, stateSchema.parse);
+  const state = decodeValue(text, stateSchema);
   if (text !== '' && !state) {
     throw new Error(
       `--state-file ${path} is not a state file of this command, and is left unchanged`,

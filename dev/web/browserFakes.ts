@@ -36,7 +36,7 @@ export class BrowserFileSharing implements FileSharing {
 export function persistStoreAccount(billing: FakeBilling): void {
   const entitlement = decodeValue(
     localStorage.getItem(ENTITLEMENT_ITEM),
-    entitlementSchema.parse,
+    entitlementSchema,
   );
   if (entitlement) {
     billing.entitlement = entitlement;

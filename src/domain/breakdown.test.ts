@@ -7,6 +7,7 @@ import {
   type SalesGrouping,
   type WishlistGrouping,
 } from './breakdown';
+import { convertToSalesColumns } from './salesColumns';
 import type { DimensionLabels, SalesRow } from './types';
 
 const LABELS: DimensionLabels = {
@@ -34,7 +35,12 @@ describe('addSalesRows', () => {
     rows: SalesRow[],
   ) {
     const sums: GroupSums = new Map();
-    addSalesRows(sums, { report: 'sales', dimension, metricId }, LABELS, rows);
+    addSalesRows(
+      sums,
+      { report: 'sales', dimension, metricId },
+      LABELS,
+      convertToSalesColumns(rows),
+    );
     return listLabeledValues(sums);
   }
 

@@ -13,7 +13,8 @@ import {
   WISHLIST_METRICS,
   type WishlistMetricId,
 } from './metrics';
-import type { DimensionLabels, SalesRow, WishlistDetails } from './types';
+import { listRowValues, type SalesColumns } from './salesColumns';
+import type { DimensionLabels, WishlistDetails } from './types';
 
 export const WISHLIST_DIMENSIONS = [
   'country',
@@ -111,50 +112,40 @@ export function addWishlistDetails(
   }
 }
 
-/** Rows with equal keys are in the same group. */
-const SALES_KEY_GETTERS: Record<
-  SalesGrouping['dimension'],
-  (row: SalesRow) => string | number
-> = {
-  country: row => row.countryCode,
-  region: row => row.countryCode,
-  package: row => row.packageId ?? row.category,
-  platform: row => row.platform,
-};
+function sumByKey<Key>(keys: Key[], values: number[]): Map<Key, number> {
+  const subtotals = new Map<Key, number>();
+  keys.forEach((key, index) => {
+    subtotals.set(key, (subtotals.get(key) ?? 0) + (values[index] ?? 0));
+  });
+  return subtotals;
+}
 
+/** A day has thousands of rows and few keys, so labels are looked up per key. */
 export function addSalesRows(
   sums: GroupSums,
   { dimension, metricId }: SalesGrouping,
   labels: DimensionLabels,
-  rows: SalesRow[],
+  rows: SalesColumns,
 ): void {
-  // A day has thousands of rows and few keys, so labels are looked up per key.
-  const getKey = SALES_KEY_GETTERS[dimension];
-  const { getRowValue } = SALES_METRICS[metricId];
-  const subtotals = new Map<
-    string | number,
-    { row: SalesRow; value: number }
-  >();
-  rows.forEach(row => {
-    const key = getKey(row);
-    const subtotal = subtotals.get(key);
-    if (subtotal) {
-      subtotal.value += getRowValue(row);
-    } else {
-      subtotals.set(key, { row, value: getRowValue(row) });
-    }
-  });
-
-  for (const { row, value } of subtotals.values()) {
-    if (dimension === 'platform') {
-      const platform = row.platform || OTHER_LABEL;
-      addToGroup(sums, platform, platform, value);
-    } else if (dimension === 'package') {
-      const name = getPackageName(labels, row);
-      addToGroup(sums, String(row.packageId ?? name), name, value);
-    } else {
-      addToLocation(sums, dimension, labels, row.countryCode, value);
-    }
+  const values = listRowValues(rows, SALES_METRICS[metricId].field);
+  if (dimension === 'platform') {
+    sumByKey(rows.platform, values).forEach((value, platform) => {
+      const name = platform || OTHER_LABEL;
+      addToGroup(sums, name, name, value);
+    });
+  } else if (dimension === 'package') {
+    const packageKeys = rows.category.map(
+      (category, index) => rows.packageId[index] ?? category,
+    );
+    sumByKey(packageKeys, values).forEach((value, packageKey) => {
+      const name = getPackageName(labels, packageKey);
+      const id = typeof packageKey === 'number' ? String(packageKey) : name;
+      addToGroup(sums, id, name, value);
+    });
+  } else {
+    sumByKey(rows.countryCode, values).forEach((value, countryCode) =>
+      addToLocation(sums, dimension, labels, countryCode, value),
+    );
   }
 }
 

@@ -1,4 +1,10 @@
 import union from 'lodash/union';
+import {
+  getDayTotals,
+  getRowCount,
+  listStoredDates,
+  setStoredDay,
+} from './dayTable';
 import { getLaterDate } from './reportDates';
 import type {
   DailyTotals,
@@ -28,7 +34,7 @@ export function applyChangedDates(
   const unconfirmedDates =
     syncState?.highWatermark === update.requestedWatermark
       ? []
-      : Object.keys(days);
+      : listStoredDates(days);
   const startDate = getLaterDate(
     syncState?.startDate ?? update.retentionStartDate,
     update.retentionStartDate,
@@ -58,17 +64,11 @@ export function applySalesDay(
   pacificDate: IsoDate,
   day: StoredDay<SalesTotals> | null,
 ): DailyTotals {
-  const { syncState } = game.sales;
-  const days = { ...game.sales.days };
-  if (day) {
-    days[pacificDate] = day;
-  } else {
-    delete days[pacificDate];
-  }
+  const { days, syncState } = game.sales;
   return {
     ...game,
     sales: {
-      days,
+      days: setStoredDay(days, pacificDate, day),
       syncState: syncState && {
         ...syncState,
         pendingSalesDates: syncState.pendingSalesDates.filter(
@@ -103,7 +103,7 @@ export function applyWishlistDay(
     sales: game.isOutsideAccount ? discardWatermark(game.sales) : game.sales,
     wishlist: {
       ...game.wishlist,
-      days: { ...game.wishlist.days, [gmtDate]: day },
+      days: setStoredDay(game.wishlist.days, gmtDate, day),
       firstDate: firstDate ?? game.wishlist.firstDate,
     },
   };
@@ -130,11 +130,12 @@ export function invalidateWishlistDays(
   game: DailyTotals,
   gmtDates: IsoDate[],
 ): DailyTotals {
-  const days = { ...game.wishlist.days };
+  let { days } = game.wishlist;
   for (const date of gmtDates) {
-    const day = days[date];
-    if (day?.totals) {
-      days[date] = { ...day, fetchedAt: 0 };
+    const rowCount = getRowCount(days, date);
+    if (rowCount !== null) {
+      const totals = getDayTotals(days, date);
+      days = setStoredDay(days, date, { totals, rowCount, fetchedAt: 0 });
     }
   }
   return { ...game, wishlist: { ...game.wishlist, days } };

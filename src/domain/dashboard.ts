@@ -31,9 +31,8 @@ export function summarizeLastWeek(
 
 /** Whether any retained day has revenue. Key activations are not revenue. */
 export function hasRevenue({ sales }: DailyTotals): boolean {
-  return Object.values(sales.days).some(
-    ({ totals }) => totals.grossUsd !== 0 || totals.netUsd !== 0,
-  );
+  const { grossUsd, netUsd } = sales.days.totals;
+  return grossUsd.some(Boolean) || netUsd.some(Boolean);
 }
 
 /** The headline metric: wishlist adds when net sales would be $0. */

@@ -1,16 +1,24 @@
-import isEqual from 'lodash/isEqual';
-import type { DimensionLabels, SalesRow } from './types';
+import type { DimensionLabels, SalesCategory } from './types';
 
 export const EMPTY_LABELS: DimensionLabels = { countries: {}, packages: {} };
 
 /** The label of everything that no listed row covers. */
 export const OTHER_LABEL = 'Other';
 
-function containsEntries<Value>(
-  known: Record<string, Value>,
-  received: Record<string, Value>,
+function containsLabels(
+  known: DimensionLabels,
+  { countries, packages }: DimensionLabels,
 ): boolean {
-  return Object.keys(received).every(id => isEqual(known[id], received[id]));
+  return (
+    Object.keys(countries).every(
+      code =>
+        known.countries[code]?.name === countries[code]?.name &&
+        known.countries[code]?.region === countries[code]?.region,
+    ) &&
+    Object.keys(packages)
+      .map(Number)
+      .every(id => known.packages[id] === packages[id])
+  );
 }
 
 /** Returns `known` itself when `received` adds nothing, so that no write follows. */
@@ -18,10 +26,7 @@ export function mergeLabels(
   known: DimensionLabels,
   received: DimensionLabels,
 ): DimensionLabels {
-  const isUnchanged =
-    containsEntries(known.countries, received.countries) &&
-    containsEntries(known.packages, received.packages);
-  return isUnchanged
+  return containsLabels(known, received)
     ? known
     : {
         countries: { ...known.countries, ...received.countries },
@@ -43,12 +48,13 @@ export function getRegionName(
   return labels.countries[countryCode]?.region || OTHER_LABEL;
 }
 
+/** `packageKey` is a row's package ID, or its category if it has no package. */
 export function getPackageName(
   labels: DimensionLabels,
-  { packageId, category }: SalesRow,
+  packageKey: number | SalesCategory,
 ): string {
-  if (packageId === null) {
-    return category === 'inGame' ? 'In-game purchases' : OTHER_LABEL;
+  if (typeof packageKey === 'number') {
+    return labels.packages[packageKey] || `Package ${packageKey}`;
   }
-  return labels.packages[packageId] || `Package ${packageId}`;
+  return packageKey === 'inGame' ? 'In-game purchases' : OTHER_LABEL;
 }

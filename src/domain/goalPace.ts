@@ -30,7 +30,7 @@ function calculateWeeklyTotal(
   today: IsoDate,
 ): number | null {
   const metric = METRICS[goal.metric];
-  const goalGames = listGoalGames(goal, games).map(([, game]) => game);
+  const goalGames = listGoalGames(goal, games);
   const endDate = metric.findLatestCompleteDate(goalGames, today);
   if (endDate === null) {
     return null;

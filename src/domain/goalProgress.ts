@@ -11,6 +11,7 @@ import {
 import { isComplete } from './reportDays';
 import type {
   DailyTotals,
+  DateRange,
   Goal,
   IsoDate,
   PrunedSubtotal,
@@ -28,13 +29,17 @@ export interface GoalProgress {
   notLoadedDayCount: number;
 }
 
-export function listGoalGames(
-  goal: Goal,
-  games: TotalsByAppId,
-): [number, DailyTotals][] {
-  return [...games].filter(
-    ([appId]) => goal.appId === null || goal.appId === appId,
-  );
+/** The part of `games` that counts toward the goal. */
+function filterGoalGames(goal: Goal, games: TotalsByAppId): TotalsByAppId {
+  if (goal.appId === null) {
+    return games;
+  }
+  const game = games.get(goal.appId);
+  return new Map(game && [[goal.appId, game]]);
+}
+
+export function listGoalGames(goal: Goal, games: TotalsByAppId): DailyTotals[] {
+  return [...filterGoalGames(goal, games).values()];
 }
 
 function limitToDeadline(goal: Goal, date: IsoDate): IsoDate {
@@ -47,16 +52,19 @@ function createEmptySubtotal(goal: Goal): PrunedSubtotal {
   return { value: 0, throughDate: addDays(startDate, -1), missingDayCount: 0 };
 }
 
-/** Extends `subtotal` to the last day before retention; returns it if it is there. */
+/** The last day before retention that counts toward the goal. */
+function getLastPrunedDate(goal: Goal, today: ReportDates): IsoDate {
+  const { startDate } = getRetentionRange(today[METRICS[goal.metric].report]);
+  return limitToDeadline(goal, addDays(startDate, -1));
+}
+
+/** Returns `subtotal` itself if it already includes `throughDate`. */
 function extendSubtotal(
   goal: Goal,
   subtotal: PrunedSubtotal,
   game: DailyTotals,
-  today: ReportDates,
+  throughDate: IsoDate,
 ): PrunedSubtotal {
-  const metric = METRICS[goal.metric];
-  const { startDate } = getRetentionRange(today[metric.report]);
-  const throughDate = limitToDeadline(goal, addDays(startDate, -1));
   if (throughDate <= subtotal.throughDate) {
     return subtotal;
   }
@@ -65,7 +73,7 @@ function extendSubtotal(
     startDate: addDays(subtotal.throughDate, 1),
     endDate: throughDate,
   })) {
-    const day = metric.getDay(game, date);
+    const day = METRICS[goal.metric].getDay(game, date);
     value += day.status === 'reported' ? day.value : 0;
     missingDayCount += isComplete(day) ? 0 : 1;
   }
@@ -79,10 +87,16 @@ export function addPrunedDaysToGoal(
   today: ReportDates,
 ): Goal {
   const emptySubtotal = createEmptySubtotal(goal);
+  const lastPrunedDate = getLastPrunedDate(goal, today);
   let { prunedSubtotals } = goal;
-  for (const [appId, game] of listGoalGames(goal, games)) {
+  for (const [appId, game] of filterGoalGames(goal, games)) {
     const subtotal = prunedSubtotals[appId] ?? emptySubtotal;
-    const extendedSubtotal = extendSubtotal(goal, subtotal, game, today);
+    const extendedSubtotal = extendSubtotal(
+      goal,
+      subtotal,
+      game,
+      lastPrunedDate,
+    );
     if (extendedSubtotal !== subtotal) {
       prunedSubtotals = { ...prunedSubtotals, [appId]: extendedSubtotal };
     }
@@ -92,6 +106,24 @@ export function addPrunedDaysToGoal(
     : { ...goal, prunedSubtotals };
 }
 
+/** The last day of `range` that began below the target. */
+function findReachedDate(
+  goal: Goal,
+  games: DailyTotals[],
+  range: DateRange,
+  initialValue: number,
+): IsoDate | null {
+  let value = initialValue;
+  let reachedDate: IsoDate | null = null;
+  METRICS[goal.metric].sumByDay(games, range).forEach((dayValue, dayIndex) => {
+    if (value < goal.target) {
+      reachedDate = addDays(range.startDate, dayIndex);
+    }
+    value += dayValue;
+  });
+  return reachedDate;
+}
+
 export function calculateGoalProgress(
   goal: Goal,
   games: TotalsByAppId,
@@ -99,39 +131,29 @@ export function calculateGoalProgress(
 ): GoalProgress {
   const metric = METRICS[goal.metric];
   const emptySubtotal = createEmptySubtotal(goal);
-  const entries = listGoalGames(goal, games);
-  const goalGames = entries.map(([, game]) => game);
-  const subtotals = entries.map(([appId, game]) =>
-    extendSubtotal(
-      goal,
-      goal.prunedSubtotals[appId] ?? emptySubtotal,
-      game,
-      today,
-    ),
-  );
+  const lastPrunedDate = getLastPrunedDate(goal, today);
+  const goalGames = listGoalGames(goal, games);
+  const subtotals: PrunedSubtotal[] = [];
+  filterGoalGames(goal, games).forEach((game, appId) => {
+    const subtotal = goal.prunedSubtotals[appId] ?? emptySubtotal;
+    subtotals.push(extendSubtotal(goal, subtotal, game, lastPrunedDate));
+  });
   // Pruning extends every subtotal of a goal to the same date.
   const { throughDate } = maxBy(subtotals, 'throughDate') ?? emptySubtotal;
 
-  let value = sumBy(subtotals, 'value');
-  let reachedDate: IsoDate | null = null;
-  let notLoadedDayCount = 0;
-  for (const date of listDates({
+  const range = {
     startDate: addDays(throughDate, 1),
     endDate: limitToDeadline(goal, today[metric.report]),
-  })) {
-    if (value < goal.target) {
-      reachedDate = date;
-    }
-    const day = metric.summarizeRange(goalGames, {
-      startDate: date,
-      endDate: date,
-    });
-    value += day.totals ?? 0;
-    notLoadedDayCount += day.notLoadedDayCount;
-  }
+  };
+  const { totals, notLoadedDayCount } = metric.summarizeRange(goalGames, range);
+  const prunedValue = sumBy(subtotals, 'value');
+  const value = prunedValue + (totals ?? 0);
   return {
     value,
-    reachedDate: value >= goal.target ? reachedDate : null,
+    reachedDate:
+      value >= goal.target
+        ? findReachedDate(goal, goalGames, range, prunedValue)
+        : null,
     hasUnfetchableDays: subtotals.some(
       subtotal => subtotal.missingDayCount > 0,
     ),

@@ -1,12 +1,13 @@
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 import {
   buildDailyTotals,
   buildSalesRow,
+  sumSalesRows,
   TODAY,
 } from '../../test/buildRecords';
 import { type MetricId, METRICS, SALES_METRICS } from './metrics';
 import { listDates } from './reportDates';
-import { sumSalesRows } from './salesTotals';
+import { convertToSalesColumns, listRowValues } from './salesColumns';
 
 it.each<[MetricId, number]>([
   ['wishlist_adds', 50],
@@ -60,9 +61,9 @@ it.each(Object.entries(SALES_METRICS))(
       buildSalesRow({ unitsGross: 7, category: 'activation' }),
     ];
 
-    expect(sumBy(rows, metric.getRowValue)).toBe(
-      metric.getValue(sumSalesRows(rows)),
-    );
+    const rowValues = listRowValues(convertToSalesColumns(rows), metric.field);
+
+    expect(sum(rowValues)).toBe(metric.getValue(sumSalesRows(rows)));
   },
 );
 

@@ -1,4 +1,6 @@
-import sumBy from 'lodash/sumBy';
+import { getDayTotals } from './dayTable';
+import { sumFields, sumFieldsByDay } from './dayTableRanges';
+import { createReportDay } from './reportDays';
 import {
   aggregateRange,
   findLatestCompleteDate,
@@ -8,22 +10,14 @@ import {
   SALES_REPORT,
   WISHLIST_REPORT,
 } from './reports';
-import {
-  countKeyActivations,
-  countUnitsDiscounted,
-  countUnitsReturned,
-  countUnitsSold,
-} from './salesTotals';
 import type {
   DailyTotals,
   DateRange,
   IsoDate,
   ReportDay,
   ReportKind,
-  SalesRow,
-  SalesTotals,
 } from './types';
-import { calculateWishlistNet } from './wishlistTotals';
+import { calculateWishlistNet, WISHLIST_FIELDS } from './wishlistTotals';
 
 export type MetricUnit = 'count' | 'usd';
 
@@ -33,6 +27,8 @@ export interface Metric {
   unit: MetricUnit;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<number>;
   getLatestDay(games: DailyTotals[], today: IsoDate): ReportDay<number>;
+  /** Oldest first. A day without a report adds zero. */
+  sumByDay(games: DailyTotals[], range: DateRange): number[];
   summarizeRange(games: DailyTotals[], range: DateRange): RangeSummary<number>;
   findLatestCompleteDate(games: DailyTotals[], today: IsoDate): IsoDate | null;
 }
@@ -41,81 +37,76 @@ export interface ReportMetric<Totals> extends Metric {
   getValue(totals: Totals): number;
 }
 
-interface SalesMetric extends ReportMetric<SalesTotals> {
-  getRowValue(row: SalesRow): number;
+interface FieldMetric<Totals> extends ReportMetric<Totals> {
+  field: keyof Totals;
 }
 
-function defineMetric<Totals>(
+/** `getValue` may read only `fields`, because no other column is summed. */
+function defineMetric<
+  Totals extends Record<Field, number>,
+  Field extends string,
+>(
   report: Report<Totals>,
   unit: MetricUnit,
-  getValue: (totals: Totals) => number,
+  fields: Field[],
+  getValue: (totals: Record<Field, number>) => number,
 ): ReportMetric<Totals> {
-  function convertDay(day: ReportDay<Totals>): ReportDay<number> {
-    if (day.status !== 'reported') {
-      return day;
-    }
-    const { date, status, isComplete } = day;
-    return { date, status, isComplete, value: getValue(day.value) };
-  }
+  const sumGames = (games: DailyTotals[], range: DateRange): number =>
+    getValue(sumFields(games.map(report.getTable), fields, range));
 
   return {
     report: report.kind,
     unit,
     getValue,
-    getDay: (game, date) => convertDay(report.getDay(game, date)),
+    getDay: (game, date) =>
+      createReportDay(date, report.getDayState(game, date), () =>
+        getValue(getDayTotals(report.getTable(game), date)),
+      ),
     getLatestDay: (games, today) =>
-      convertDay(getLatestDay(report, games, today)),
+      getLatestDay(report, games, today, date =>
+        sumGames(games, { startDate: date, endDate: date }),
+      ),
+    sumByDay: (games, range) =>
+      sumFieldsByDay(games.map(report.getTable), fields, range).map(getValue),
     summarizeRange: (games, range) =>
-      aggregateRange(report, games, range, list => sumBy(list, getValue)),
+      aggregateRange(report, games, range, () => sumGames(games, range)),
     findLatestCompleteDate: (games, today) =>
       findLatestCompleteDate(report, games, today),
   };
 }
 
-function defineSalesMetric(
-  unit: MetricUnit,
-  field: keyof SalesTotals,
-  getRowValue: (row: SalesRow) => number,
-): SalesMetric {
+function defineFieldMetric<
+  Totals extends Record<Field, number>,
+  Field extends string,
+>(report: Report<Totals>, unit: MetricUnit, field: Field): FieldMetric<Totals> {
   return {
-    ...defineMetric(SALES_REPORT, unit, day => day[field]),
-    getRowValue,
+    ...defineMetric(report, unit, [field], totals => totals[field]),
+    field,
   };
 }
 
 export const WISHLIST_METRICS = {
-  wishlist_adds: defineMetric(WISHLIST_REPORT, 'count', day => day.adds),
-  wishlist_removes: defineMetric(WISHLIST_REPORT, 'count', day => day.removes),
-  wishlist_purchases: defineMetric(
+  wishlist_adds: defineFieldMetric(WISHLIST_REPORT, 'count', 'adds'),
+  wishlist_removes: defineFieldMetric(WISHLIST_REPORT, 'count', 'removes'),
+  wishlist_purchases: defineFieldMetric(WISHLIST_REPORT, 'count', 'purchases'),
+  wishlist_gifts: defineFieldMetric(WISHLIST_REPORT, 'count', 'gifts'),
+  wishlist_net: defineMetric(
     WISHLIST_REPORT,
     'count',
-    day => day.purchases,
+    WISHLIST_FIELDS,
+    calculateWishlistNet,
   ),
-  wishlist_gifts: defineMetric(WISHLIST_REPORT, 'count', day => day.gifts),
-  wishlist_net: defineMetric(WISHLIST_REPORT, 'count', calculateWishlistNet),
 };
 
 export const SALES_METRICS = {
-  net_usd: defineSalesMetric('usd', 'netUsd', row => row.netUsd),
-  gross_usd: defineSalesMetric('usd', 'grossUsd', row => row.grossUsd),
-  returns_usd: defineSalesMetric('usd', 'returnsUsd', row => row.returnsUsd),
-  tax_usd: defineSalesMetric('usd', 'taxUsd', row => row.taxUsd),
-  units: defineSalesMetric('count', 'unitsSold', countUnitsSold),
-  units_returned: defineSalesMetric(
-    'count',
-    'unitsReturned',
-    countUnitsReturned,
-  ),
-  units_discounted: defineSalesMetric(
-    'count',
-    'unitsDiscounted',
-    countUnitsDiscounted,
-  ),
-  key_activations: defineSalesMetric(
-    'count',
-    'keyActivations',
-    countKeyActivations,
-  ),
+  net_usd: defineFieldMetric(SALES_REPORT, 'usd', 'netUsd'),
+  gross_usd: defineFieldMetric(SALES_REPORT, 'usd', 'grossUsd'),
+  returns_usd: defineFieldMetric(SALES_REPORT, 'usd', 'returnsUsd'),
+  tax_usd: defineFieldMetric(SALES_REPORT, 'usd', 'taxUsd'),
+  units: defineFieldMetric(SALES_REPORT, 'count', 'unitsSold'),
+  units_returned: defineFieldMetric(SALES_REPORT, 'count', 'unitsReturned'),
+  units_discounted: defineFieldMetric(SALES_REPORT, 'count', 'unitsDiscounted'),
+  key_activations: defineFieldMetric(SALES_REPORT, 'count', 'keyActivations'),
 };
 
 export type WishlistMetricId = keyof typeof WISHLIST_METRICS;

@@ -1,4 +1,5 @@
 import { hasRevenue } from './dashboard';
+import { hasStoredDays } from './dayTable';
 import type { DailyTotals, StoreSnapshot } from './types';
 
 export type NoSalesReason = 'unreleased' | 'dlc' | 'noSalesAccess';
@@ -24,5 +25,5 @@ export function findNoSalesReason(
 
 /** A game without revenue can still have key activations. */
 export function hasSalesRows({ sales }: DailyTotals): boolean {
-  return Object.keys(sales.days).length > 0;
+  return hasStoredDays(sales.days);
 }

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { FREE_GAME_LIMIT, PRO_GAME_LIMIT } from '../config/limits';
 import type { Entitlement, Game } from './types';
 
@@ -41,7 +40,7 @@ export function getPlanLimits(entitlement: Entitlement): PlanLimits {
 }
 
 export function sortGames(games: Game[]): Game[] {
-  return sortBy(games, 'sortOrder');
+  return [...games].sort((first, second) => first.sortOrder - second.sortOrder);
 }
 
 /** The games that are checked and counted. The others are read-only. */

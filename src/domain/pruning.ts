@@ -1,4 +1,4 @@
-import pickBy from 'lodash/pickBy';
+import { deleteDaysBefore } from './dayTable';
 import { getRetentionRange } from './reportDates';
 import type {
   DailyTotals,
@@ -11,12 +11,13 @@ import { calculatePrunedCheckpoint } from './wishlistBalance';
 
 function pruneWishlist(game: DailyTotals, startDate: IsoDate): WishlistHistory {
   const { wishlist } = game;
-  if (Object.keys(wishlist.days).every(date => date >= startDate)) {
+  const days = deleteDaysBefore(wishlist.days, startDate);
+  if (days === wishlist.days) {
     return wishlist;
   }
   return {
     ...wishlist,
-    days: pickBy(wishlist.days, (_day, date) => date >= startDate),
+    days,
     balanceCheckpoint: calculatePrunedCheckpoint(game, startDate),
   };
 }
@@ -27,7 +28,7 @@ function pruneSales(sales: SalesHistory, startDate: IsoDate): SalesHistory {
     return sales;
   }
   return {
-    days: pickBy(days, (_day, date) => date >= startDate),
+    days: deleteDaysBefore(days, startDate),
     syncState: {
       ...syncState,
       startDate,

@@ -12,10 +12,16 @@ import type {
 export const WEEK_DAY_COUNT = 7;
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
-const TIME_ZONES: Record<ReportKind, string> = {
-  wishlist: 'UTC',
-  sales: 'America/Los_Angeles',
-};
+const PACIFIC_TIME_ZONE = 'America/Los_Angeles';
+
+/** How far Pacific Time is behind GMT at `time`. */
+function getPacificOffsetMs(time: Timestamp): number {
+  const zone = moment.tz.zone(PACIFIC_TIME_ZONE);
+  if (!zone) {
+    throw new Error(`moment-timezone has no data for ${PACIFIC_TIME_ZONE}`);
+  }
+  return zone.utcOffset(time) * MINUTE_MS;
+}
 
 /** lodash's `memoize` takes five times as long per call without a JIT. */
 function memoizeConversion<Input, Output>(
@@ -34,10 +40,10 @@ function memoizeConversion<Input, Output>(
 
 // One screen can need thousands of conversions of the same 90 dates. These avoid
 // moment's parser, which takes about 50 µs per date without a JIT.
-const convertToEpochDay = memoizeConversion(
+export const convertToEpochDay = memoizeConversion(
   (date: IsoDate): number => Date.parse(`${date}T00:00:00Z`) / DAY_MS,
 );
-const convertToIsoDate = memoizeConversion(
+export const convertToIsoDate = memoizeConversion(
   (epochDay: number): IsoDate =>
     new Date(epochDay * DAY_MS).toISOString().slice(0, ISO_DATE_FORMAT.length),
 );
@@ -45,13 +51,9 @@ const getGmtEndTime = memoizeConversion(
   (date: IsoDate): Timestamp => (convertToEpochDay(date) + 1) * DAY_MS,
 );
 const getPacificEndTime = memoizeConversion((date: IsoDate): Timestamp => {
-  const zone = moment.tz.zone(TIME_ZONES.sales);
-  if (!zone) {
-    throw new Error(`moment-timezone has no data for ${TIME_ZONES.sales}`);
-  }
   // The offset changes only at 2 AM, never between GMT and Pacific midnight.
   const gmtEndTime = getGmtEndTime(date);
-  return gmtEndTime + zone.utcOffset(gmtEndTime) * MINUTE_MS;
+  return gmtEndTime + getPacificOffsetMs(gmtEndTime);
 });
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
@@ -72,7 +74,8 @@ export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
 }
 
 export function getReportDate(time: Timestamp, report: ReportKind): IsoDate {
-  return moment.tz(time, TIME_ZONES[report]).format(ISO_DATE_FORMAT);
+  const offsetMs = report === 'sales' ? getPacificOffsetMs(time) : 0;
+  return convertToIsoDate(Math.floor((time - offsetMs) / DAY_MS));
 }
 
 export function getReportDates(time: Timestamp): ReportDates {

@@ -87,7 +87,7 @@ describe('getSalesDay', () => {
     'keeps stored totals when a later changed-dates response %s the day',
     (_verb, pendingSalesDates, isComplete) => {
       const game = buildDailyTotals({ sales, pendingSalesDates });
-      game.sales.days[DATE]!.fetchedAt = Date.parse('2027-01-07T20:00:00Z');
+      game.sales.days.fetchedAt = [Date.parse('2027-01-07T20:00:00Z')];
 
       expect(getSalesDay(game, DATE)).toMatchObject({
         value: { netUsd: 10_0000 },

@@ -1,9 +1,16 @@
 import { DAY_MS } from '../config/durations';
+import {
+  createDayTable,
+  getDayTotals,
+  getFetchTime,
+  hasReport,
+} from './dayTable';
 import { addDays, getDayEndTime, listDates } from './reportDates';
-import { ZERO_SALES_TOTALS } from './salesTotals';
+import { SALES_FIELDS } from './salesTotals';
 import type {
   DailyTotals,
   DateRange,
+  DayState,
   IsoDate,
   ReportDay,
   ReportedDay,
@@ -12,11 +19,15 @@ import type {
   Timestamp,
   WishlistTotals,
 } from './types';
-import { ZERO_WISHLIST_TOTALS } from './wishlistTotals';
+import { WISHLIST_FIELDS } from './wishlistTotals';
 
 export const EMPTY_DAILY_TOTALS: DailyTotals = {
-  wishlist: { days: {}, firstDate: null, balanceCheckpoint: null },
-  sales: { days: {}, syncState: null },
+  wishlist: {
+    days: createDayTable(WISHLIST_FIELDS),
+    firstDate: null,
+    balanceCheckpoint: null,
+  },
+  sales: { days: createDayTable(SALES_FIELDS), syncState: null },
   isOutsideAccount: false,
 };
 
@@ -47,68 +58,87 @@ export function listReportedValues<Value>(days: ReportDay<Value>[]): Value[] {
   return days.filter(isReported).map(day => day.value);
 }
 
-function createCompleteDay<Value>(
+export function getWishlistDayState(
+  { wishlist: { days, firstDate } }: DailyTotals,
   date: IsoDate,
-  value: Value,
-): ReportDay<Value> {
-  return { date, status: 'reported', value, isComplete: true };
+): DayState {
+  const isStoredReport = hasReport(days, date);
+  if (!isStoredReport && firstDate !== null && date < firstDate) {
+    return 'complete';
+  }
+  const fetchedAt = getFetchTime(days, date);
+  if (fetchedAt === null) {
+    return 'notLoaded';
+  }
+  if (isStoredReport) {
+    return fetchedAt >= getDayEndTime(date, 'wishlist')
+      ? 'complete'
+      : 'partial';
+  }
+  return isDayFinalAt(fetchedAt, date, 'wishlist') ? 'complete' : 'unpublished';
 }
 
-export function getWishlistDay(
-  { wishlist }: DailyTotals,
-  date: IsoDate,
-): ReportDay<WishlistTotals> {
-  const storedDay = wishlist.days[date];
-  if (storedDay?.totals) {
-    return {
-      date,
-      status: 'reported',
-      value: storedDay.totals,
-      isComplete: storedDay.fetchedAt >= getDayEndTime(date, 'wishlist'),
-    };
-  }
-  if (wishlist.firstDate !== null && date < wishlist.firstDate) {
-    return createCompleteDay(date, ZERO_WISHLIST_TOTALS);
-  }
-  if (!storedDay) {
-    return { date, status: 'notLoaded' };
-  }
-  return isDayFinalAt(storedDay.fetchedAt, date, 'wishlist')
-    ? createCompleteDay(date, ZERO_WISHLIST_TOTALS)
-    : { date, status: 'unpublished' };
-}
-
-export function getSalesDay(
+export function getSalesDayState(
   { sales: { days, syncState }, isOutsideAccount }: DailyTotals,
   date: IsoDate,
-): ReportDay<SalesTotals> {
+): DayState {
   if (!syncState || date < syncState.startDate) {
-    return { date, status: 'notLoaded' };
+    return 'notLoaded';
   }
   const { changedDatesFetchedAt, pendingSalesDates } = syncState;
   const isPending = pendingSalesDates.includes(date);
-  const storedDay = days[date];
-  if (storedDay) {
+  const fetchedAt = getFetchTime(days, date);
+  if (fetchedAt !== null) {
     // A changed-dates response that omits a date confirms its stored totals.
     const confirmedAt = isPending
-      ? storedDay.fetchedAt
-      : Math.max(storedDay.fetchedAt, changedDatesFetchedAt);
-    return {
-      date,
-      status: 'reported',
-      value: storedDay.totals,
-      isComplete: confirmedAt >= getDayEndTime(date, 'sales'),
-    };
+      ? fetchedAt
+      : Math.max(fetchedAt, changedDatesFetchedAt);
+    return confirmedAt >= getDayEndTime(date, 'sales') ? 'complete' : 'partial';
   }
   if (isPending || isOutsideAccount) {
-    return { date, status: 'notLoaded' };
+    return 'notLoaded';
   }
   if (isDayFinalAt(changedDatesFetchedAt, date, 'sales')) {
-    return createCompleteDay(date, ZERO_SALES_TOTALS);
+    return 'complete';
   }
   const startsAfterRequest =
     getDayEndTime(addDays(date, -1), 'sales') > changedDatesFetchedAt;
-  return { date, status: startsAfterRequest ? 'notLoaded' : 'unpublished' };
+  return startsAfterRequest ? 'notLoaded' : 'unpublished';
+}
+
+/** Calls `getValue` only for a reported day. */
+export function createReportDay<Value>(
+  date: IsoDate,
+  state: DayState,
+  getValue: () => Value,
+): ReportDay<Value> {
+  if (state === 'unpublished' || state === 'notLoaded') {
+    return { date, status: state };
+  }
+  return {
+    date,
+    status: 'reported',
+    value: getValue(),
+    isComplete: state === 'complete',
+  };
+}
+
+export function getWishlistDay(
+  game: DailyTotals,
+  date: IsoDate,
+): ReportDay<WishlistTotals> {
+  return createReportDay(date, getWishlistDayState(game, date), () =>
+    getDayTotals(game.wishlist.days, date),
+  );
+}
+
+export function getSalesDay(
+  game: DailyTotals,
+  date: IsoDate,
+): ReportDay<SalesTotals> {
+  return createReportDay(date, getSalesDayState(game, date), () =>
+    getDayTotals(game.sales.days, date),
+  );
 }
 
 /** False when Valve sent nothing for the range, even if its days count as zeros. */
@@ -117,5 +147,5 @@ export function hasReportsInRange(
   report: ReportKind,
   range: DateRange,
 ): boolean {
-  return listDates(range).some(date => game[report].days[date]?.totals);
+  return listDates(range).some(date => hasReport(game[report].days, date));
 }

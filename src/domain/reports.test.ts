@@ -1,7 +1,7 @@
 import { buildDailyTotals, TODAY } from '../../test/buildRecords';
+import { METRICS } from './metrics';
 import {
   findLatestCompleteDate,
-  getLatestDay,
   SALES_REPORT,
   summarizeRange,
   WISHLIST_REPORT,
@@ -55,9 +55,9 @@ describe('getLatestDay', () => {
       wishlist: { '2027-01-08': { adds: 12 }, '2027-01-09': { adds: 3 } },
     });
 
-    expect(getLatestDay(WISHLIST_REPORT, [game], TODAY)).toMatchObject({
+    expect(METRICS.wishlist_adds.getLatestDay([game], TODAY)).toMatchObject({
       date: '2027-01-09',
-      value: { adds: 3 },
+      value: 3,
       isComplete: false,
     });
   });
@@ -67,16 +67,16 @@ describe('getLatestDay', () => {
       wishlist: { '2027-01-08': { adds: 12 }, '2027-01-09': null },
     });
 
-    expect(getLatestDay(WISHLIST_REPORT, [game], TODAY)).toMatchObject({
+    expect(METRICS.wishlist_adds.getLatestDay([game], TODAY)).toMatchObject({
       date: '2027-01-08',
-      value: { adds: 12 },
+      value: 12,
     });
   });
 
   it('returns an unpublished today when yesterday is unpublished too', () => {
     const game = buildDailyTotals({ sales: {} });
 
-    expect(getLatestDay(SALES_REPORT, [game], TODAY)).toEqual({
+    expect(METRICS.net_usd.getLatestDay([game], TODAY)).toEqual({
       date: '2027-01-09',
       status: 'unpublished',
     });
@@ -88,7 +88,7 @@ describe('getLatestDay', () => {
       buildDailyTotals(),
     ];
 
-    expect(getLatestDay(WISHLIST_REPORT, games, TODAY).status).toBe(
+    expect(METRICS.wishlist_adds.getLatestDay(games, TODAY).status).toBe(
       'notLoaded',
     );
   });

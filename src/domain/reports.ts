@@ -1,48 +1,54 @@
+import { listDatesWithoutReport, sumFields } from './dayTableRanges';
 import { addDays, getRetentionRange, listDates } from './reportDates';
 import {
+  createReportDay,
   getSalesDay,
+  getSalesDayState,
   getWishlistDay,
-  isComplete,
+  getWishlistDayState,
   isReported,
-  listReportedValues,
 } from './reportDays';
-import { sumSalesTotals } from './salesTotals';
+import { SALES_FIELDS } from './salesTotals';
 import type {
   DailyTotals,
   DateRange,
+  DayState,
+  DayTable,
   IsoDate,
   ReportDay,
   ReportKind,
   SalesTotals,
   WishlistTotals,
 } from './types';
-import { sumWishlistTotals } from './wishlistTotals';
+import { WISHLIST_FIELDS } from './wishlistTotals';
 
-/** How to read and add the days of one kind of report. */
+/** How to read the days of one kind of report. */
 export interface Report<Totals> {
   kind: ReportKind;
   /** False when Valve publishes a day for the whole account at once. */
   isPublishedPerGame: boolean;
+  fields: (keyof Totals)[];
+  getTable(game: DailyTotals): DayTable<Totals>;
+  getDayState(game: DailyTotals, date: IsoDate): DayState;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<Totals>;
-  /** A day that has stored totals is always reported. */
-  getStoredTotals(game: DailyTotals, date: IsoDate): Totals | null | undefined;
-  sumTotals(list: Totals[]): Totals;
 }
 
 export const WISHLIST_REPORT: Report<WishlistTotals> = {
   kind: 'wishlist',
   isPublishedPerGame: true,
+  fields: WISHLIST_FIELDS,
+  getTable: game => game.wishlist.days,
+  getDayState: getWishlistDayState,
   getDay: getWishlistDay,
-  getStoredTotals: (game, date) => game.wishlist.days[date]?.totals,
-  sumTotals: sumWishlistTotals,
 };
 
 export const SALES_REPORT: Report<SalesTotals> = {
   kind: 'sales',
   isPublishedPerGame: false,
+  fields: SALES_FIELDS,
+  getTable: game => game.sales.days,
+  getDayState: getSalesDayState,
   getDay: getSalesDay,
-  getStoredTotals: (game, date) => game.sales.days[date]?.totals,
-  sumTotals: sumSalesTotals,
 };
 
 export interface RangeSummary<Totals> {
@@ -53,37 +59,32 @@ export interface RangeSummary<Totals> {
   notLoadedDayCount: number;
 }
 
-/** Passes the totals of every game's reported days in `range` to `sumTotals`. */
+/** Calls `calculateSum` only if a day in `range` is reported. */
 export function aggregateRange<Totals, Sum>(
   report: Report<Totals>,
   games: DailyTotals[],
   range: DateRange,
-  sumTotals: (list: Totals[]) => Sum,
+  calculateSum: () => Sum,
 ): RangeSummary<Sum> {
-  const reportedTotals: Totals[] = [];
-  let notLoadedDayCount = 0;
-  for (const date of listDates(range)) {
-    let isLoaded = true;
-    games.forEach(game => {
-      // Most days have stored totals, and reading them costs far less than getDay.
-      const storedTotals = report.getStoredTotals(game, date);
-      if (storedTotals) {
-        reportedTotals.push(storedTotals);
-        return;
+  const dates = listDates(range);
+  const notLoadedDates = new Set<IsoDate>();
+  let reportedCount = games.length * dates.length;
+  games.forEach(game => {
+    // A day that has a report is always reported, so its state is not needed.
+    listDatesWithoutReport(report.getTable(game), dates).forEach(date => {
+      const state = report.getDayState(game, date);
+      if (state === 'notLoaded') {
+        notLoadedDates.add(date);
       }
-      const day = report.getDay(game, date);
-      if (day.status === 'reported') {
-        reportedTotals.push(day.value);
-      } else if (day.status === 'notLoaded') {
-        isLoaded = false;
+      if (state === 'notLoaded' || state === 'unpublished') {
+        reportedCount -= 1;
       }
     });
-    notLoadedDayCount += isLoaded ? 0 : 1;
-  }
+  });
   return {
     range,
-    totals: reportedTotals.length > 0 ? sumTotals(reportedTotals) : null,
-    notLoadedDayCount,
+    totals: reportedCount > 0 ? calculateSum() : null,
+    notLoadedDayCount: notLoadedDates.size,
   };
 }
 
@@ -92,47 +93,55 @@ export function summarizeRange<Totals>(
   games: DailyTotals[],
   range: DateRange,
 ): RangeSummary<Totals> {
-  return aggregateRange(report, games, range, report.sumTotals);
+  return aggregateRange(
+    report,
+    games,
+    range,
+    () => sumFields(games.map(report.getTable), report.fields, range) as Totals,
+  );
 }
 
 /** One date across `games`. It is not loaded until every game's day is. */
-function getCombinedDay<Totals>(
+function getCombinedState<Totals>(
   report: Report<Totals>,
   games: DailyTotals[],
   date: IsoDate,
-): ReportDay<Totals> {
-  const days: ReportDay<Totals>[] = [];
+): DayState {
+  const states = new Set<DayState>();
   for (const game of games) {
-    const day = report.getDay(game, date);
-    if (day.status === 'notLoaded') {
-      return day;
+    const state = report.getDayState(game, date);
+    if (state === 'notLoaded') {
+      return state;
     }
-    days.push(day);
+    states.add(state);
   }
-  const reportedDays = days.filter(isReported);
-  if (reportedDays.length === 0) {
-    return { date, status: 'unpublished' };
+  if (states.has('partial')) {
+    return 'partial';
   }
-  const requiredDays = report.isPublishedPerGame ? days : reportedDays;
-  return {
-    date,
-    status: 'reported',
-    value: report.sumTotals(listReportedValues(reportedDays)),
-    isComplete: requiredDays.every(isComplete),
-  };
+  if (!states.has('complete')) {
+    return 'unpublished';
+  }
+  return report.isPublishedPerGame && states.has('unpublished')
+    ? 'partial'
+    : 'complete';
 }
 
 /** Today, or yesterday while Valve has not published today. */
-export function getLatestDay<Totals>(
+export function getLatestDay<Totals, Value>(
   report: Report<Totals>,
   games: DailyTotals[],
   today: IsoDate,
-): ReportDay<Totals> {
-  const currentDay = getCombinedDay(report, games, today);
+  getValue: (date: IsoDate) => Value,
+): ReportDay<Value> {
+  const getCombinedDay = (date: IsoDate): ReportDay<Value> =>
+    createReportDay(date, getCombinedState(report, games, date), () =>
+      getValue(date),
+    );
+  const currentDay = getCombinedDay(today);
   if (currentDay.status !== 'unpublished') {
     return currentDay;
   }
-  const previousDay = getCombinedDay(report, games, addDays(today, -1));
+  const previousDay = getCombinedDay(addDays(today, -1));
   return isReported(previousDay) ? previousDay : currentDay;
 }
 
@@ -141,10 +150,11 @@ export function findLatestCompleteDate<Totals>(
   games: DailyTotals[],
   today: IsoDate,
 ): IsoDate | null {
-  const datesNewestFirst = listDates(getRetentionRange(today)).reverse();
-  return (
-    datesNewestFirst.find(date =>
-      isComplete(getCombinedDay(report, games, date)),
-    ) ?? null
-  );
+  const { startDate } = getRetentionRange(today);
+  for (let date = today; date >= startDate; date = addDays(date, -1)) {
+    if (getCombinedState(report, games, date) === 'complete') {
+      return date;
+    }
+  }
+  return null;
 }

@@ -1,3 +1,4 @@
+import { listFields } from './columns';
 import type {
   CountryWishlistTotals,
   WishlistDay,
@@ -10,6 +11,8 @@ export const ZERO_WISHLIST_TOTALS: WishlistTotals = {
   purchases: 0,
   gifts: 0,
 };
+
+export const WISHLIST_FIELDS = listFields(ZERO_WISHLIST_TOTALS);
 
 export function calculateWishlistNet(totals: WishlistTotals): number {
   return totals.adds - totals.removes - totals.purchases - totals.gifts;

@@ -3,6 +3,8 @@ import {
   buildSalesRow,
   buildSalesTotals,
 } from '../../../test/buildRecords';
+import { convertToSalesColumns, listRowsWithTotals } from '../salesColumns';
+import type { SalesRow } from '../types';
 import {
   buildGameCells,
   buildSalesCells,
@@ -64,6 +66,11 @@ it.each([
   );
 });
 
+function serializeSalesRow(row: SalesRow): string {
+  const [detailRow] = listRowsWithTotals(convertToSalesColumns([row]));
+  return serializeRows([buildSalesDetailCells(detailRow!, LABELS)]);
+}
+
 it('writes a sales row with its labels and discount', () => {
   const row = buildSalesRow({
     countryCode: 'KR',
@@ -76,7 +83,7 @@ it('writes a sales row with its labels and discount', () => {
     netUsd: 82_0000,
   });
 
-  expect(serializeRows([buildSalesDetailCells(row, LABELS)])).toBe(
+  expect(serializeSalesRow(row)).toBe(
     '100,\'+1 Edition,KR,"Korea, Republic of",Asia,Windows,25,100.00,10.00,8.00,82.00,10,1,10,0\r\n',
   );
 });
@@ -92,7 +99,7 @@ it('writes an in-game purchase without a package, platform or units', () => {
     netUsd: 6_0000,
   });
 
-  expect(serializeRows([buildSalesDetailCells(row, LABELS)])).toBe(
+  expect(serializeSalesRow(row)).toBe(
     ',In-game purchases,XK,XK,Other,,,6.00,0.00,0.00,6.00,0,0,0,0\r\n',
   );
 });

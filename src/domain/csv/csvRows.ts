@@ -3,7 +3,6 @@ import {
   getPackageName,
   getRegionName,
 } from '../dimensionLabels';
-import { calculateRowTotals } from '../salesTotals';
 import type {
   CountryWishlistTotals,
   DimensionLabels,
@@ -134,15 +133,15 @@ export function buildWishlistCountryCells(
 }
 
 export function buildSalesDetailCells(
-  row: SalesRow,
+  row: SalesRow & SalesTotals,
   labels: DimensionLabels,
 ): CsvRow {
   return [
     row.packageId,
-    escapeTextCell(getPackageName(labels, row)),
+    escapeTextCell(getPackageName(labels, row.packageId ?? row.category)),
     ...buildCountryCells(row.countryCode, labels),
     escapeTextCell(row.platform),
     row.discountPct,
-    ...buildSalesCells(calculateRowTotals(row)),
+    ...buildSalesCells(row),
   ];
 }

@@ -1,4 +1,4 @@
-import type { IsoDate, Money, Timestamp } from './primitives';
+import type { IsoDate, Money, Timestamp } from '.';
 
 export interface WishlistTotals {
   adds: number;
@@ -81,6 +81,21 @@ export interface StoredDay<Totals> {
   rowCount: number;
 }
 
+/**
+ * One game's stored days of one report. Each array has one cell for each of a run
+ * of consecutive days. A table has the same form in memory and in storage.
+ */
+export interface DayTable<Totals> {
+  /** The day at index 0, in days since 1970-01-01. */
+  startEpochDay: number;
+  /** Null for a day that is not stored. */
+  fetchedAt: (Timestamp | null)[];
+  /** Null for a day without a report. */
+  rowCount: (number | null)[];
+  /** Zero for a day without a report. */
+  totals: Record<keyof Totals, number[]>;
+}
+
 /** The wishlist balance at the end of `throughDate`. */
 export interface BalanceCheckpoint {
   balance: number;
@@ -89,8 +104,8 @@ export interface BalanceCheckpoint {
 }
 
 export interface WishlistHistory {
-  /** `totals` is null when Valve sent no report for the day. */
-  days: Record<IsoDate, StoredDay<WishlistTotals | null>>;
+  /** A fetched day is stored even if Valve sent no report for it. */
+  days: DayTable<WishlistTotals>;
   /** Valve's `app_min_date`: the first day with wishlist data. */
   firstDate: IsoDate | null;
   balanceCheckpoint: BalanceCheckpoint | null;
@@ -107,8 +122,8 @@ export interface SalesSyncState {
 }
 
 export interface SalesHistory {
-  /** A day without rows for the game has no entry. */
-  days: Record<IsoDate, StoredDay<SalesTotals>>;
+  /** A day without rows for the game is not stored. */
+  days: DayTable<SalesTotals>;
   syncState: SalesSyncState | null;
 }
 
@@ -122,10 +137,10 @@ export interface DailyTotals {
 
 export type TotalsByAppId = ReadonlyMap<number, DailyTotals>;
 
-/**
- * A day as screens show it. Only a `reported` day has a value. `isComplete`
- * means that the value was fetched or confirmed after the day ended.
- */
+/** A reported day is `complete` if it was fetched or confirmed after it ended. */
+export type DayState = 'complete' | 'partial' | 'unpublished' | 'notLoaded';
+
+/** A day as screens show it. Only a `reported` day has a value. */
 export type ReportDay<Value> =
   | { date: IsoDate; status: 'reported'; value: Value; isComplete: boolean }
   | { date: IsoDate; status: 'unpublished' | 'notLoaded' };

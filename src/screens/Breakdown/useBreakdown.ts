@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { ErrorCode } from '../../domain/AppError';
 import type { BreakdownRow } from '../../domain/breakdown';
+import { getFetchTime } from '../../domain/dayTable';
 import { listDates } from '../../domain/reportDates';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import type { BreakdownRequest } from '../../services/reports/buildBreakdown';
@@ -23,7 +24,7 @@ export function useBreakdown(request: BreakdownRequest): Breakdown {
       request.grouping.report
     ];
     return listDates(request.range)
-      .map(date => days[date]?.fetchedAt)
+      .map(date => getFetchTime(days, date))
       .join();
   });
   const { value, errorCode, reloadValue } = useAsyncValue(

@@ -3,6 +3,7 @@ import { createConnectedPhone } from '../../../test/TestPhone';
 import type { SalesLineOptions } from '../../../test/valve/buildSalesLine';
 import { FAULT_RESPONSES } from '../../../test/valve/faults';
 import { APP_ID, OTHER_APP_ID } from '../../../test/valve/ScriptedAccount';
+import { getDayTotals } from '../../domain/dayTable';
 import {
   calculateMeanDiscount,
   calculateRefundRate,
@@ -178,7 +179,7 @@ describe('stored totals', () => {
     const phone = await createConnectedPhone();
     phone.account.setSales(DATE, lines);
     await phone.runCheck();
-    return getDailyTotals(phone.data, APP_ID).sales.days[DATE]!.totals;
+    return getDayTotals(getDailyTotals(phone.data, APP_ID).sales.days, DATE);
   }
 
   it('give a refund rate of 17.0% for 112 sold and −19 returned', async () => {

@@ -7,7 +7,10 @@ import {
 } from '../../domain/dailyTotalsUpdates';
 import { mergeLabels } from '../../domain/dimensionLabels';
 import { getRetentionRange } from '../../domain/reportDates';
-import { sumSalesRows } from '../../domain/salesTotals';
+import {
+  convertToSalesColumns,
+  sumSalesColumns,
+} from '../../domain/salesColumns';
 import {
   getDailyTotals,
   pruneStoredData,
@@ -20,8 +23,8 @@ import type {
   SalesTotals,
   StoredDay,
 } from '../../domain/types';
+import { encodeSalesColumns } from '../storage/reportValues/salesRows';
 import { getRowsKey } from '../storage/storageKeys';
-import { encodeSalesRows } from '../storage/tuples/salesRows';
 import { INITIAL_WATERMARK } from '../valve/changedDates';
 import type { CheckContext } from './types';
 
@@ -102,13 +105,14 @@ export async function syncSalesDate(
   const rowEntries: Record<string, string> = {};
   for (const [appId, rows] of rowsByAppId) {
     if (rows.length > 0) {
+      const columns = convertToSalesColumns(rows);
       days.set(appId, {
-        totals: sumSalesRows(rows),
+        totals: sumSalesColumns(columns),
         fetchedAt,
         rowCount: rows.length,
       });
       rowEntries[getRowsKey('sales', appId, pacificDate)] =
-        encodeSalesRows(rows);
+        encodeSalesColumns(columns);
     }
   }
   await database.updateData(

@@ -1,12 +1,13 @@
 import { getErrorCode } from '../../domain/AppError';
 import { applyWishlistDay } from '../../domain/dailyTotalsUpdates';
+import { getFetchTime } from '../../domain/dayTable';
 import { mergeLabels } from '../../domain/dimensionLabels';
 import { isDayFinalAt } from '../../domain/reportDays';
 import { getDailyTotals, updateDailyTotals } from '../../domain/storedData';
 import type { IsoDate } from '../../domain/types';
 import { listCountryRows } from '../../domain/wishlistTotals';
+import { encodeWishlistDetails } from '../storage/reportValues/wishlistDetails';
 import { getRowsKey } from '../storage/storageKeys';
-import { encodeWishlistDetails } from '../storage/tuples/wishlistDetails';
 import type { CheckContext } from './types';
 
 /** Valve has no change feed for wishlists, so a day is fetched until it is final. */
@@ -19,9 +20,9 @@ export function needsWishlistFetch(
     database.getData(),
     appId,
   ).wishlist;
-  const day = days[gmtDate];
-  if (day) {
-    return !isDayFinalAt(day.fetchedAt, gmtDate, 'wishlist');
+  const fetchedAt = getFetchTime(days, gmtDate);
+  if (fetchedAt !== null) {
+    return !isDayFinalAt(fetchedAt, gmtDate, 'wishlist');
   }
   return firstDate === null || gmtDate >= firstDate;
 }

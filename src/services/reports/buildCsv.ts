@@ -21,10 +21,11 @@ import {
   SALES_REPORT,
   WISHLIST_REPORT,
 } from '../../domain/reports';
+import { listRowsWithTotals } from '../../domain/salesColumns';
 import { getDailyTotals, type StoredData } from '../../domain/storedData';
 import type { DateRange, Game } from '../../domain/types';
 import { listCountryRows } from '../../domain/wishlistTotals';
-import type { Database } from '../storage/Database';
+import { Database } from '../storage/Database';
 import {
   countStoredRows,
   type GameDate,
@@ -117,7 +118,9 @@ function writeAllRows(
       );
     case 'salesInDetail':
       return visitSalesDays(database, gameDates, (rows, gameDate) =>
-        writeRows(gameDate, rows, row => buildSalesDetailCells(row, labels)),
+        writeRows(gameDate, listRowsWithTotals(rows), row =>
+          buildSalesDetailCells(row, labels),
+        ),
       );
   }
 }

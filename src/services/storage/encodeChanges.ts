@@ -4,7 +4,6 @@ import {
   getStoreSnapshotKey,
   RECORD_KEYS,
 } from './storageKeys';
-import { encodeDailyTotals } from './tuples/dailyTotals';
 
 /**
  * `setMany` cannot delete, so a deleted value is overwritten with this in the
@@ -16,14 +15,13 @@ function encodeGameValues<Value>(
   previous: Record<number, Value>,
   next: Record<number, Value>,
   getStorageKey: (appId: number) => string,
-  encodeValue: (value: Value) => string,
 ): Record<string, string> {
   const entries: Record<string, string> = {};
   for (const appId of Object.keys({ ...previous, ...next }).map(Number)) {
     const value = next[appId];
     if (value !== previous[appId]) {
       entries[getStorageKey(appId)] = value
-        ? encodeValue(value)
+        ? JSON.stringify(value)
         : DELETED_VALUE;
     }
   }
@@ -49,13 +47,11 @@ export function encodeChanges(
       previous.dailyTotals,
       next.dailyTotals,
       getDailyTotalsKey,
-      encodeDailyTotals,
     ),
     ...encodeGameValues(
       previous.storeSnapshots,
       next.storeSnapshots,
       getStoreSnapshotKey,
-      JSON.stringify,
     ),
   };
 }

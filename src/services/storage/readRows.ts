@@ -1,8 +1,11 @@
+import type { GenericSchema } from 'valibot';
 import { AppError } from '../../domain/AppError';
 import {
   invalidateSalesDays,
   invalidateWishlistDays,
 } from '../../domain/dailyTotalsUpdates';
+import { getDayTotals, getRowCount, hasReport } from '../../domain/dayTable';
+import type { SalesColumns } from '../../domain/salesColumns';
 import {
   getDailyTotals,
   type StoredData,
@@ -12,14 +15,13 @@ import type {
   Game,
   IsoDate,
   ReportKind,
-  SalesRow,
   WishlistDay,
 } from '../../domain/types';
-import type { Database } from './Database';
+import { Database } from './Database';
 import { decodeValue } from './decodeValue';
+import { salesColumnsSchema } from './reportValues/salesRows';
+import { wishlistDetailsSchema } from './reportValues/wishlistDetails';
 import { getRowsKey } from './storageKeys';
-import { decodeSalesRows } from './tuples/salesRows';
-import { decodeWishlistDetails } from './tuples/wishlistDetails';
 
 // These bound the JavaScript work between two storage calls.
 const MAX_BATCH_DAY_COUNT = 10;
@@ -40,7 +42,7 @@ export function countStoredRows(
   report: ReportKind,
   { game, date }: GameDate,
 ): number {
-  return getDailyTotals(data, game.appId)[report].days[date]?.rowCount ?? 0;
+  return getRowCount(getDailyTotals(data, game.appId)[report].days, date) ?? 0;
 }
 
 function hasStoredRows(
@@ -48,7 +50,7 @@ function hasStoredRows(
   report: ReportKind,
   { game, date }: GameDate,
 ): boolean {
-  return Boolean(getDailyTotals(data, game.appId)[report].days[date]?.totals);
+  return hasReport(getDailyTotals(data, game.appId)[report].days, date);
 }
 
 function splitIntoBatches(
@@ -98,12 +100,12 @@ async function visitStoredDays<Rows>(
   database: Database,
   report: ReportKind,
   gameDates: GameDate[],
-  decodeRows: (
-    json: unknown,
-    data: StoredData,
+  schema: GenericSchema<unknown, Rows>,
+  visitDay: (
+    rows: Rows,
     gameDate: GameDate,
-  ) => Rows | null,
-  visitDay: DayVisitor<Rows>,
+    data: StoredData,
+  ) => void | Promise<void>,
 ): Promise<void> {
   const getStorageKey = ({ game, date }: GameDate): string =>
     getRowsKey(report, game.appId, date);
@@ -116,11 +118,9 @@ async function visitStoredDays<Rows>(
     for (const gameDate of batch.filter(candidate =>
       hasStoredRows(data, report, candidate),
     )) {
-      const rows = decodeValue(values[getStorageKey(gameDate)], json =>
-        decodeRows(json, data, gameDate),
-      );
+      const rows = decodeValue(values[getStorageKey(gameDate)], schema);
       if (rows) {
-        await visitDay(rows, gameDate);
+        await visitDay(rows, gameDate, data);
       } else {
         unreadableDays.push(gameDate);
       }
@@ -143,24 +143,15 @@ async function visitStoredDays<Rows>(
 export function visitSalesDays(
   database: Database,
   gameDates: GameDate[],
-  visitDay: DayVisitor<SalesRow[]>,
+  visitDay: DayVisitor<SalesColumns>,
 ): Promise<void> {
   return visitStoredDays(
     database,
     'sales',
     gameDates,
-    decodeSalesRows,
+    salesColumnsSchema,
     visitDay,
   );
-}
-
-function decodeWishlistDay(
-  json: unknown,
-  data: StoredData,
-  { game, date }: GameDate,
-): WishlistDay | null {
-  const totals = getDailyTotals(data, game.appId).wishlist.days[date]?.totals;
-  return totals ? { totals, details: decodeWishlistDetails(json) } : null;
 }
 
 export function visitWishlistDays(
@@ -172,7 +163,11 @@ export function visitWishlistDays(
     database,
     'wishlist',
     gameDates,
-    decodeWishlistDay,
-    visitDay,
+    wishlistDetailsSchema,
+    (details, gameDate, data) => {
+      const { days } = getDailyTotals(data, gameDate.game.appId).wishlist;
+      const totals = getDayTotals(days, gameDate.date);
+      return visitDay({ totals, details }, gameDate);
+    },
   );
 }

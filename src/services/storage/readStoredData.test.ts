@@ -3,6 +3,7 @@ import formatOneValues from '../../../test/fixtures/storageFormat1.json';
 import { API_KEY, TestPhone } from '../../../test/TestPhone';
 import { APP_ID } from '../../../test/valve/ScriptedAccount';
 import type { Grouping } from '../../domain/breakdown';
+import { getDayTotals } from '../../domain/dayTable';
 import { connectApiKey } from '../../store/thunks/apiKey';
 import { loadBreakdown } from '../../store/thunks/reports';
 
@@ -60,13 +61,13 @@ describe('a format 1 snapshot', () => {
     const phone = await openSnapshot();
 
     const { sales, wishlist } = phone.data.dailyTotals[APP_ID]!;
-    expect(wishlist.days[DATE]?.totals).toEqual({
+    expect(getDayTotals(wishlist.days, DATE)).toEqual({
       adds: 50,
       removes: 5,
       purchases: 10,
       gifts: 1,
     });
-    expect(sales.days[DATE]?.totals).toEqual({
+    expect(getDayTotals(sales.days, DATE)).toEqual({
       grossUsd: 1_000_000,
       returnsUsd: 100_000,
       taxUsd: 80_000,

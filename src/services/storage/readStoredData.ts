@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues';
-import type { z } from 'zod';
+import type { GenericSchema } from 'valibot';
 import { AppError } from '../../domain/AppError';
 import {
   invalidateSalesDays,
   invalidateWishlistDays,
 } from '../../domain/dailyTotalsUpdates';
+import { listStoredDates } from '../../domain/dayTable';
 import {
   EMPTY_STORED_DATA,
   failInterruptedRun,
@@ -12,7 +13,7 @@ import {
 } from '../../domain/storedData';
 import type { DailyTotals, Game } from '../../domain/types';
 import type { KeyValueStorage } from '../types';
-import { decodeRecord, decodeValue } from './decodeValue';
+import { decodeValue } from './decodeValue';
 import {
   checkRunsSchema,
   dimensionLabelsSchema,
@@ -21,8 +22,9 @@ import {
   gamesSchema,
   goalsSchema,
   settingsSchema,
-  storeSnapshotSchema,
 } from './recordSchemas';
+import { dailyTotalsSchema } from './reportValues/dailyTotals';
+import { storeSnapshotSchema } from './reportValues/storeSnapshot';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
@@ -30,7 +32,6 @@ import {
   getStoreSnapshotKey,
   RECORD_KEYS,
 } from './storageKeys';
-import { decodeDailyTotals } from './tuples/dailyTotals';
 
 type StoredValues = Record<string, string | null>;
 
@@ -48,10 +49,10 @@ function assertSupportedFormat(values: StoredValues): void {
 function decodeUserRecords<Item>(
   values: StoredValues,
   storageKey: string,
-  schema: z.ZodType<Item[]>,
+  schema: GenericSchema<Item[]>,
 ): Item[] {
   const text = values[storageKey] ?? null;
-  const records = text === null ? [] : decodeRecord(text, schema);
+  const records = text === null ? [] : decodeValue(text, schema);
   if (!records) {
     throw new AppError(
       'userDataUnreadable',
@@ -63,8 +64,8 @@ function decodeUserRecords<Item>(
 
 function invalidateAllDays(game: DailyTotals): DailyTotals {
   return invalidateWishlistDays(
-    invalidateSalesDays(game, Object.keys(game.sales.days)),
-    Object.keys(game.wishlist.days),
+    invalidateSalesDays(game, listStoredDates(game.sales.days)),
+    listStoredDates(game.wishlist.days),
   );
 }
 
@@ -84,12 +85,12 @@ async function readGameValues(
   for (const { appId } of games) {
     const totals = decodeValue(
       values[getDailyTotalsKey(appId)],
-      decodeDailyTotals,
+      dailyTotalsSchema,
     );
     if (totals) {
       dailyTotals[appId] = totals;
     }
-    const snapshot = decodeRecord(
+    const snapshot = decodeValue(
       values[getStoreSnapshotKey(appId)],
       storeSnapshotSchema,
     );
@@ -111,7 +112,7 @@ export async function readStoredData(
   assertSupportedFormat(values);
   const games = decodeUserRecords(values, 'games', gamesSchema);
   const { dailyTotals, storeSnapshots } = await readGameValues(storage, games);
-  const labels = decodeRecord(values.dimensionLabels, dimensionLabelsSchema);
+  const labels = decodeValue(values.dimensionLabels, dimensionLabelsSchema);
   // Names arrive only with the reports that use them.
   const areLabelsLost = !labels && typeof values.dimensionLabels === 'string';
   return {
@@ -119,12 +120,12 @@ export async function readStoredData(
     events: decodeUserRecords(values, 'events', eventsSchema),
     goals: decodeUserRecords(values, 'goals', goalsSchema),
     settings:
-      decodeRecord(values.settings, settingsSchema) ??
+      decodeValue(values.settings, settingsSchema) ??
       EMPTY_STORED_DATA.settings,
     entitlement:
-      decodeRecord(values.entitlement, entitlementSchema) ??
+      decodeValue(values.entitlement, entitlementSchema) ??
       EMPTY_STORED_DATA.entitlement,
-    checkRuns: (decodeRecord(values.checkRuns, checkRunsSchema) ?? []).map(
+    checkRuns: (decodeValue(values.checkRuns, checkRunsSchema) ?? []).map(
       failInterruptedRun,
     ),
     dimensionLabels: labels ?? EMPTY_STORED_DATA.dimensionLabels,

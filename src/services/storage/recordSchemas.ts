@@ -1,145 +1,109 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ERROR_CODES } from '../../domain/AppError';
 import {
   type CheckRun,
   type DimensionLabels,
   type Entitlement,
   EVENT_TYPES,
-  type Fetched,
   type Game,
   type GameEvent,
   type Goal,
   GOAL_METRICS,
   type Settings,
-  type StoreSnapshot,
 } from '../../domain/types';
 
-export const settingsSchema: z.ZodType<Settings> = z.object({
-  previewMode: z.boolean(),
-  backgroundEnabled: z.boolean(),
-  pushToken: z.string().nullable(),
-  keyPresent: z.boolean(),
-  isKeyRejected: z.boolean(),
-  hasSalesAccess: z.boolean(),
-  lastCheckedAt: z.number().nullable(),
-  lastBackgroundCheckAt: z.number().nullable(),
+export const dateSchema = v.pipe(v.string(), v.isoDate());
+export const integerSchema = v.pipe(v.number(), v.safeInteger());
+
+export const settingsSchema: v.GenericSchema<Settings> = v.object({
+  previewMode: v.boolean(),
+  backgroundEnabled: v.boolean(),
+  pushToken: v.nullable(v.string()),
+  keyPresent: v.boolean(),
+  isKeyRejected: v.boolean(),
+  hasSalesAccess: v.boolean(),
+  lastCheckedAt: v.nullable(v.number()),
+  lastBackgroundCheckAt: v.nullable(v.number()),
 });
 
-export const entitlementSchema: z.ZodType<Entitlement> = z.object({
-  isPro: z.boolean(),
-  plan: z.enum(['monthly', 'yearly']).nullable(),
-  trial: z.boolean(),
-  expiresAt: z.number().nullable(),
+export const entitlementSchema: v.GenericSchema<Entitlement> = v.object({
+  isPro: v.boolean(),
+  plan: v.nullable(v.picklist(['monthly', 'yearly'])),
+  trial: v.boolean(),
+  expiresAt: v.nullable(v.number()),
 });
 
-export const gamesSchema: z.ZodType<Game[]> = z.array(
-  z.object({
-    appId: z.int(),
-    name: z.string(),
-    addedAt: z.number(),
-    sortOrder: z.int(),
-    alertThreshold: z.int().nullable(),
-    lastAlertedGmtDate: z.iso.date().nullable(),
+export const gamesSchema: v.GenericSchema<Game[]> = v.array(
+  v.object({
+    appId: integerSchema,
+    name: v.string(),
+    addedAt: v.number(),
+    sortOrder: integerSchema,
+    alertThreshold: v.nullable(integerSchema),
+    lastAlertedGmtDate: v.nullable(dateSchema),
   }),
 );
 
-export const eventsSchema: z.ZodType<GameEvent[]> = z.array(
-  z.object({
-    id: z.string(),
-    appId: z.int(),
-    type: z.enum(EVENT_TYPES),
-    title: z.string(),
-    date: z.iso.date(),
-    endDate: z.iso.date().nullable(),
-    note: z.string(),
+export const eventsSchema: v.GenericSchema<GameEvent[]> = v.array(
+  v.object({
+    id: v.string(),
+    appId: integerSchema,
+    type: v.picklist(EVENT_TYPES),
+    title: v.string(),
+    date: dateSchema,
+    endDate: v.nullable(dateSchema),
+    note: v.string(),
   }),
 );
 
-export const goalsSchema: z.ZodType<Goal[]> = z.array(
-  z.object({
-    id: z.string(),
-    appId: z.int().nullable(),
-    metric: z.enum(GOAL_METRICS),
-    target: z.number(),
-    deadline: z.iso.date().nullable(),
-    createdAt: z.number(),
-    prunedSubtotals: z.record(
-      z.string(),
-      z.object({
-        value: z.number(),
-        throughDate: z.iso.date(),
-        missingDayCount: z.int(),
+export const goalsSchema: v.GenericSchema<Goal[]> = v.array(
+  v.object({
+    id: v.string(),
+    appId: v.nullable(integerSchema),
+    metric: v.picklist(GOAL_METRICS),
+    target: v.number(),
+    deadline: v.nullable(dateSchema),
+    createdAt: v.number(),
+    prunedSubtotals: v.record(
+      v.string(),
+      v.object({
+        value: v.number(),
+        throughDate: dateSchema,
+        missingDayCount: integerSchema,
       }),
     ),
   }),
 );
 
-const checkSubjectSchema = z.enum(['sales', 'wishlist', 'store']);
-
-export const checkRunsSchema: z.ZodType<CheckRun[]> = z.array(
-  z.object({
-    id: z.string(),
-    kind: z.enum(['manual', 'background']),
-    status: z.enum(['running', 'ok', 'partial', 'failed']),
-    startedAt: z.number(),
-    finishedAt: z.number().nullable(),
-    error: z.enum(ERROR_CODES).nullable(),
-    storedCounts: z.record(checkSubjectSchema, z.int()),
-    failures: z.array(
-      z.object({
-        subject: checkSubjectSchema.or(z.literal('changedDates')),
-        code: z.enum(ERROR_CODES),
-        count: z.int(),
+export const checkRunsSchema: v.GenericSchema<CheckRun[]> = v.array(
+  v.object({
+    id: v.string(),
+    kind: v.picklist(['manual', 'background']),
+    status: v.picklist(['running', 'ok', 'partial', 'failed']),
+    startedAt: v.number(),
+    finishedAt: v.nullable(v.number()),
+    error: v.nullable(v.picklist(ERROR_CODES)),
+    storedCounts: v.object({
+      sales: integerSchema,
+      wishlist: integerSchema,
+      store: integerSchema,
+    }),
+    failures: v.array(
+      v.object({
+        subject: v.picklist(['sales', 'wishlist', 'store', 'changedDates']),
+        code: v.picklist(ERROR_CODES),
+        count: integerSchema,
       }),
     ),
   }),
 );
 
-export const dimensionLabelsSchema: z.ZodType<DimensionLabels> = z.object({
-  countries: z.record(
-    z.string(),
-    z.object({ name: z.string(), region: z.string() }),
-  ),
-  packages: z.record(z.string(), z.string()),
-});
-
-function createFetchedSchema<Value>(
-  valueSchema: z.ZodType<Value>,
-): z.ZodOptional<z.ZodType<Fetched<Value>>> {
-  return z.object({ value: valueSchema, fetchedAt: z.number() }).optional();
-}
-
-const listingSchema = z.object({
-  name: z.string(),
-  isDlc: z.boolean(),
-  isFree: z.boolean(),
-  headerImageUrl: z.string().nullable(),
-  releaseState: z.enum(['released', 'coming_soon', 'unknown']),
-  releaseDateText: z.string(),
-  price: z
-    .object({
-      currency: z.string(),
-      priceCents: z.number(),
-      listPriceCents: z.number(),
-      discountPct: z.number(),
-    })
-    .nullable(),
-});
-const reviewsSchema = z.object({
-  reviewScoreDesc: z.string(),
-  positive: z.number(),
-  negative: z.number(),
-});
-const newsItemSchema = z.object({
-  gid: z.string(),
-  title: z.string(),
-  url: z.string(),
-  publishedAt: z.number(),
-});
-
-export const storeSnapshotSchema: z.ZodType<StoreSnapshot> = z.object({
-  listing: createFetchedSchema(listingSchema.nullable()),
-  reviews: createFetchedSchema(reviewsSchema.nullable()),
-  currentPlayers: createFetchedSchema(z.number().nullable()),
-  news: createFetchedSchema(z.array(newsItemSchema)),
-});
+export const dimensionLabelsSchema: v.GenericSchema<DimensionLabels> = v.object(
+  {
+    countries: v.record(
+      v.string(),
+      v.object({ name: v.string(), region: v.string() }),
+    ),
+    packages: v.record(v.string(), v.string()),
+  },
+);

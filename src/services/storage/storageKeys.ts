@@ -1,3 +1,4 @@
+import { hasReport, listStoredDates } from '../../domain/dayTable';
 import type { StoredData } from '../../domain/storedData';
 import type { IsoDate, ReportKind } from '../../domain/types';
 
@@ -44,8 +45,9 @@ export function listReferencedKeys(data: StoredData): Set<string> {
     }
     storageKeys.add(getDailyTotalsKey(appId));
     for (const report of ['wishlist', 'sales'] as const) {
-      for (const [date, day] of Object.entries(totals[report].days)) {
-        if (day.totals) {
+      const { days } = totals[report];
+      for (const date of listStoredDates(days)) {
+        if (hasReport(days, date)) {
           storageKeys.add(getRowsKey(report, appId, date));
         }
       }

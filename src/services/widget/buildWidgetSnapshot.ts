@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { hasStoredDays } from '../../domain/dayTable';
 import { type Metric, METRICS } from '../../domain/metrics';
 import { getPlanLimits, listActiveGames } from '../../domain/plan';
 import {
@@ -53,7 +54,7 @@ function buildFigures(
   game: DailyTotals,
   checkedAt: Timestamp | null,
 ): WidgetFigures | null {
-  const hasReports = Object.keys(game.wishlist.days).length > 0;
+  const hasReports = hasStoredDays(game.wishlist.days);
   if (checkedAt === null || !hasReports || game.isOutsideAccount) {
     return null;
   }

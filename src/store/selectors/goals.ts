@@ -24,7 +24,7 @@ function isDeadlineIncomplete(
   today: ReportDates,
 ): boolean {
   const metric = METRICS[goal.metric];
-  const games = listGoalGames(goal, totals).map(([, game]) => game);
+  const games = listGoalGames(goal, totals);
   const completeDate = metric.findLatestCompleteDate(
     games,
     today[metric.report],
