@@ -8,6 +8,9 @@ import { type QueryParameters, sendRequest } from './sendRequest';
 /** The `x-eresult` value with which a `Service` interface reports a rate limit. */
 const ERESULT_RATE_LIMITED = '84';
 
+/** In characters; about 1,500 sales rows. */
+const LARGE_BODY_LENGTH = 1_000_000;
+
 export interface HostOptions extends RetryOptions {
   httpAdapter: AxiosAdapter;
 }
@@ -47,12 +50,38 @@ export class ValveHost {
           `${url} answered with status=${response.status}`,
         );
       }
-      const body = parseBody(endpoint, response.data);
+      const body = await this.parseBody(endpoint, response.data);
       if (this.apiKey) {
         this.verifyClock(response);
       }
       return body;
     });
+  }
+
+  private async parseBody<Body>(
+    { path, schema }: Endpoint<Body>,
+    text: string,
+  ): Promise<Body> {
+    try {
+      const json: unknown = JSON.parse(text);
+      await this.yieldIfLarge(text);
+      const body = schema.parse(json);
+      await this.yieldIfLarge(text);
+      return body;
+    } catch {
+      // A parser's message quotes the body, and an error page can echo the API key.
+      throw new AppError(
+        'malformedResponse',
+        `Body of ${path} does not match its schema`,
+      );
+    }
+  }
+
+  /** Lets touches and other responses through between the steps of parsing `text`. */
+  private async yieldIfLarge(text: string): Promise<void> {
+    if (text.length > LARGE_BODY_LENGTH) {
+      await this.options.clock.waitForDelay(0);
+    }
   }
 
   private getStatusErrorCode({
@@ -85,17 +114,5 @@ export class ValveHost {
         `Clock differs from the Date header by skewMs=${skewMs}`,
       );
     }
-  }
-}
-
-function parseBody<Body>({ path, schema }: Endpoint<Body>, text: string): Body {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    // A parser's message quotes the body, and an error page can echo the API key.
-    throw new AppError(
-      'malformedResponse',
-      `Body of ${path} does not match its schema`,
-    );
   }
 }

@@ -35,20 +35,23 @@ const salesLineSchema = z.object({
 
 export type SalesLine = z.output<typeof salesLineSchema>;
 
-export const salesPageSchema = z.object({
-  response: z.object({
-    // Required: a body without it must never replace stored rows.
-    max_id: uint64Schema,
-    results: createListSchema(salesLineSchema),
-    country_info: createListSchema(countrySchema),
-    package_info: createListSchema(
-      z.object({ packageid: z.number(), package_name: z.string().default('') }),
-    ),
-    combined_discount_info: createListSchema(
-      z.object({
-        combined_discount_id: z.number(),
-        total_discount_percentage: optionalNumberSchema,
-      }),
-    ),
-  }),
+const responseSchema = z.object({
+  // Required: a body without it must never replace stored rows.
+  max_id: uint64Schema,
+  results: createListSchema(salesLineSchema),
+  country_info: createListSchema(countrySchema),
+  package_info: createListSchema(
+    z.object({ packageid: z.number(), package_name: z.string().default('') }),
+  ),
+  combined_discount_info: createListSchema(
+    z.object({
+      combined_discount_id: z.number(),
+      total_discount_percentage: optionalNumberSchema,
+    }),
+  ),
 });
+
+/** Compiled, because a first check can parse 720,000 lines. */
+export const salesPageSchema = z.compile(
+  z.object({ response: responseSchema }),
+);

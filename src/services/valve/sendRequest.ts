@@ -28,7 +28,8 @@ export async function sendRequest(
   signal?: AbortSignal,
 ): Promise<AxiosResponse<string>> {
   try {
-    return await axios.get<string>(url, {
+    return await axios.request<string>({
+      url,
       adapter,
       params,
       signal,

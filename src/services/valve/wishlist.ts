@@ -9,7 +9,7 @@ import {
   dateSchema,
 } from './fieldSchemas';
 import type { WishlistReport } from './types';
-import type { ValveHost } from './ValveHost';
+import { ValveHost } from './ValveHost';
 
 const countersSchema = z.object({
   wishlist_adds: countSchema,
@@ -40,7 +40,7 @@ const responseSchema = z.object({
 
 const WISHLIST_ENDPOINT = {
   path: '/IPartnerFinancialsService/GetAppWishlistReporting/v001/',
-  schema: z.object({ response: responseSchema }),
+  schema: z.compile(z.object({ response: responseSchema })),
 };
 
 function convertCounters(
