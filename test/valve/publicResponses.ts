@@ -5,6 +5,13 @@ const NEWS_TITLES = [
   'Patch notes: balance changes and bug fixes',
   'What we are working on next',
   'Thank you for playing',
+  'Hotfix for a crash on Steam Deck',
+  'The soundtrack is out now',
+  'Community spotlight: your best screenshots',
+  'Behind the scenes with our animators',
+  'Now in five more languages',
+  'Controller support has arrived',
+  'Launch day is here',
 ];
 
 function isReleased(app: FakeApp | undefined): app is FakeApp {
