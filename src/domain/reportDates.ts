@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { DAY_MS, MINUTE_MS } from '../config/durations';
 import { RETENTION_DAY_COUNT } from '../config/limits';
+import { memoizeConversion } from './memoizeConversion';
 import type {
   DateRange,
   IsoDate,
@@ -21,21 +22,6 @@ function getPacificOffsetMs(time: Timestamp): number {
     throw new Error(`moment-timezone has no data for ${PACIFIC_TIME_ZONE}`);
   }
   return zone.utcOffset(time) * MINUTE_MS;
-}
-
-/** lodash's `memoize` takes five times as long per call without a JIT. */
-function memoizeConversion<Input, Output>(
-  convertInput: (input: Input) => Output,
-): (input: Input) => Output {
-  const outputs = new Map<Input, Output>();
-  return input => {
-    let output = outputs.get(input);
-    if (output === undefined) {
-      output = convertInput(input);
-      outputs.set(input, output);
-    }
-    return output;
-  };
 }
 
 // One screen can need thousands of conversions of the same 90 dates. These avoid

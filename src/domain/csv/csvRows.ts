@@ -14,7 +14,7 @@ import type {
   WishlistTotals,
 } from '../types';
 import { calculateWishlistNet } from '../wishlistTotals';
-import { type CsvRow, escapeTextCell, formatUsdCell } from './csvText';
+import { type CsvRow, formatTextCell, formatUsdCell } from './csvText';
 
 export const EXPORT_TYPES = [
   'wishlistByDay',
@@ -85,7 +85,7 @@ export const EXPORT_FORMATS: Record<ExportType, ExportFormat> = {
 
 /** The cells that start every row. */
 export function buildGameCells(date: IsoDate, game: Game): CsvRow {
-  return [date, game.appId, escapeTextCell(game.name)];
+  return [date, game.appId, formatTextCell(game.name)];
 }
 
 export function buildWishlistCells(totals: WishlistTotals): CsvRow {
@@ -119,29 +119,26 @@ function buildCountryCells(
     countryCode,
     getCountryName(labels, countryCode),
     getRegionName(labels, countryCode),
-  ].map(escapeTextCell);
+  ].map(formatTextCell);
 }
 
 export function buildWishlistCountryCells(
   row: CountryWishlistTotals,
   labels: DimensionLabels,
 ): CsvRow {
-  return [
-    ...buildCountryCells(row.countryCode, labels),
-    ...buildWishlistCells(row),
-  ];
+  return buildCountryCells(row.countryCode, labels).concat(
+    buildWishlistCells(row),
+  );
 }
 
 export function buildSalesDetailCells(
   row: SalesRow & SalesTotals,
   labels: DimensionLabels,
 ): CsvRow {
-  return [
-    row.packageId,
-    escapeTextCell(getPackageName(labels, row.packageId ?? row.category)),
-    ...buildCountryCells(row.countryCode, labels),
-    escapeTextCell(row.platform),
-    row.discountPct,
-    ...buildSalesCells(row),
-  ];
+  const packageName = getPackageName(labels, row.packageId ?? row.category);
+  return [row.packageId, formatTextCell(packageName)].concat(
+    buildCountryCells(row.countryCode, labels),
+    [formatTextCell(row.platform), row.discountPct],
+    buildSalesCells(row),
+  );
 }

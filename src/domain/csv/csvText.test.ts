@@ -1,5 +1,6 @@
 import {
   escapeTextCell,
+  formatTextCell,
   formatUsdCell,
   serializeHeader,
   serializeRows,
@@ -35,7 +36,7 @@ it.each([
   ['a\nb', '"a\nb"\r\n'],
   ['a\rb', '"a\rb"\r\n'],
 ])('quotes the cell %j', (cell, expected) => {
-  expect(serializeRows([[cell]])).toBe(expected);
+  expect(serializeRows([[formatTextCell(cell)]])).toBe(expected);
 });
 
 it('ends every row with CRLF', () => {

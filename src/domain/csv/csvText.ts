@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
+import { memoizeConversion } from '../memoizeConversion';
 import { roundToCents } from '../money';
 import type { Money } from '../types';
 
+/** Numbers, ISO dates and formatted cells. Null is an empty cell. */
 export type CsvRow = (string | number | null)[];
 
 /** Excel reads a file as UTF-8 only when it starts with a byte order mark. */
@@ -16,15 +18,17 @@ export function escapeTextCell(text: string): string {
   return /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
 }
 
+/** Memoized, because an export repeats a few hundred names a million times. */
+export const formatTextCell = memoizeConversion((text: string): string =>
+  Papa.unparse([[escapeTextCell(text)]]),
+);
+
 export function formatUsdCell(amount: Money): string {
   return (roundToCents(amount) / 100).toFixed(2);
 }
 
 export function serializeRows(rows: CsvRow[]): string {
-  // join returns a flat string; with +, V8 would retain a rope of every cell.
-  return rows.length === 0
-    ? ''
-    : [Papa.unparse(rows, { newline: LINE_END }), LINE_END].join('');
+  return rows.map(row => row.join(',') + LINE_END).join('');
 }
 
 export function serializeHeader(columns: string[]): string {
