@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import pLimit from 'p-limit';
 import { MAX_CONCURRENT_REQUEST_COUNT } from '../../config/limits';
@@ -58,15 +59,23 @@ export async function syncReports(
 
   // A task has one request in flight at a time, so this limits requests too.
   const queue = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
-  await Promise.all(
-    tasksByDay.map(async dayTasks => {
-      await queue.map(dayTasks, task =>
-        tracker.runStep(task.report, task.syncDay),
-      );
-      finishedDayCount += 1;
-      if (!tracker.abortCode) {
-        onProgress({ finishedDayCount, totalDayCount });
-      }
-    }),
-  );
+
+  async function runDayTasks(dayTasks: ReportTask[]): Promise<void> {
+    await queue.map(dayTasks, task =>
+      tracker.runStep(task.report, task.syncDay),
+    );
+    finishedDayCount += 1;
+    if (!tracker.abortCode) {
+      onProgress({ finishedDayCount, totalDayCount });
+    }
+  }
+
+  // Queuing 4,600 tasks at once would block the thread, so a day is queued only
+  // when the previous one has left a free slot.
+  const dayResults: Promise<void>[] = [];
+  for (const dayTasks of tasksByDay) {
+    dayResults.push(runDayTasks(dayTasks));
+    await queue(noop);
+  }
+  await Promise.all(dayResults);
 }
