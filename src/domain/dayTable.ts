@@ -39,16 +39,20 @@ export function hasReport(table: AnyDayTable, date: IsoDate): boolean {
 }
 
 /** Zeros when the day has no report. */
+export function getDayFields<Totals, Field extends keyof Totals>(
+  table: DayTable<Totals>,
+  fields: Field[],
+  date: IsoDate,
+): Record<Field, number> {
+  const index = getDayIndex(table, date);
+  return mapFields(fields, field => table.totals[field][index] ?? 0);
+}
+
 export function getDayTotals<Totals>(
   table: DayTable<Totals>,
   date: IsoDate,
 ): Totals {
-  const index = getDayIndex(table, date);
-  const { totals } = table;
-  return mapFields(
-    listFields(totals),
-    field => totals[field][index] ?? 0,
-  ) as Totals;
+  return getDayFields(table, listFields(table.totals), date) as Totals;
 }
 
 export function hasStoredDays(table: AnyDayTable): boolean {

@@ -1,4 +1,4 @@
-import { getDayTotals } from './dayTable';
+import { getDayFields } from './dayTable';
 import { sumFields, sumFieldsByDay } from './dayTableRanges';
 import { createReportDay } from './reportDays';
 import {
@@ -60,7 +60,7 @@ function defineMetric<
     getValue,
     getDay: (game, date) =>
       createReportDay(date, report.getDayState(game, date), () =>
-        getValue(getDayTotals(report.getTable(game), date)),
+        getValue(getDayFields(report.getTable(game), fields, date)),
       ),
     getLatestDay: (games, today) =>
       getLatestDay(report, games, today, date =>
