@@ -37,6 +37,7 @@ export function buildSalesLine({
   discountPct = 0,
   shareTier = 0,
 }: SalesLineOptions): FakeSalesLine {
+  // Spreads come last: V8 is ten times slower at adding fields after one.
   const commonFields = {
     partnerid: 10500,
     country_code: countryCode,
@@ -45,17 +46,16 @@ export function buildSalesLine({
   const packageid = appId * PACKAGE_ID_FACTOR + packageIndex;
   if (category === 'activation') {
     return {
-      ...commonFields,
       line_item_type: 'Package',
       package_sale_type: 'Retail',
       packageid,
       platform: 'Unknown',
       key_request_id: 7100,
       gross_units_activated: units,
+      ...commonFields,
     };
   }
   const saleFields = {
-    ...commonFields,
     currency: 'USD',
     gross_units_sold: units,
     gross_units_returned: -returnedUnits,
@@ -65,17 +65,17 @@ export function buildSalesLine({
     net_tax_usd: taxUsd.toFixed(4),
     net_sales_usd: (grossUsd - returnsUsd - taxUsd).toFixed(4),
     additional_revenue_share_tier: shareTier,
+    ...commonFields,
   };
   if (category === 'inGame') {
     return {
-      ...saleFields,
       line_item_type: 'MicroTxn',
       appid: appId,
       game_item_id: packageIndex + 1,
+      ...saleFields,
     };
   }
   return {
-    ...saleFields,
     line_item_type: 'Package',
     package_sale_type: 'Steam',
     packageid,
@@ -85,5 +85,6 @@ export function buildSalesLine({
     combined_discount_id: discountPct
       ? DISCOUNT_ID_OFFSET + discountPct
       : undefined,
+    ...saleFields,
   };
 }
