@@ -1,6 +1,5 @@
-import groupBy from 'lodash/groupBy';
-import noop from 'lodash/noop';
-import sortBy from 'lodash/sortBy';
+import countBy from 'lodash/countBy';
+import times from 'lodash/times';
 import pLimit from 'p-limit';
 import { MAX_CONCURRENT_REQUEST_COUNT } from '../../config/limits';
 import {
@@ -48,34 +47,32 @@ export async function syncReports(
   onProgress: (progress: CheckProgress) => void,
 ): Promise<void> {
   const { tracker } = context;
-  const tasks = [...listSalesTasks(context), ...listWishlistTasks(context)];
-  const tasksByDay = sortBy(
-    Object.values(groupBy(tasks, 'ageInDays')),
-    ([task]) => task?.ageInDays,
-  );
-  const totalDayCount = tasksByDay.length;
+  const tasks = [
+    ...listSalesTasks(context),
+    ...listWishlistTasks(context),
+  ].sort((first, second) => first.ageInDays - second.ageInDays);
+  const unfinishedCounts = countBy(tasks, task => task.ageInDays);
+  const totalDayCount = Object.keys(unfinishedCounts).length;
   let finishedDayCount = 0;
   onProgress({ finishedDayCount, totalDayCount });
 
-  // A task has one request in flight at a time, so this limits requests too.
-  const queue = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
-
-  async function runDayTasks(dayTasks: ReportTask[]): Promise<void> {
-    await queue.map(dayTasks, task =>
-      tracker.runStep(task.report, task.syncDay),
-    );
-    finishedDayCount += 1;
-    if (!tracker.abortCode) {
+  function recordFinishedTask({ ageInDays }: ReportTask): void {
+    const unfinishedCount = (unfinishedCounts[ageInDays] ?? 0) - 1;
+    unfinishedCounts[ageInDays] = unfinishedCount;
+    if (unfinishedCount === 0 && !tracker.abortCode) {
+      finishedDayCount += 1;
       onProgress({ finishedDayCount, totalDayCount });
     }
   }
 
-  // Queuing 4,600 tasks at once would block the thread, so a day is queued only
-  // when the previous one has left a free slot.
-  const dayResults: Promise<void>[] = [];
-  for (const dayTasks of tasksByDay) {
-    dayResults.push(runDayTasks(dayTasks));
-    await queue(noop);
+  async function runWorker(): Promise<void> {
+    for (let task = tasks.shift(); task; task = tasks.shift()) {
+      await tracker.runStep(task.report, task.syncDay);
+      recordFinishedTask(task);
+    }
   }
-  await Promise.all(dayResults);
+
+  // A task has one request in flight at a time, so this limits requests too.
+  // p-limit would block the thread while it queues the 4,600 tasks of 50 games.
+  await Promise.all(times(MAX_CONCURRENT_REQUEST_COUNT, runWorker));
 }
