@@ -4,18 +4,18 @@ import { convertToEpochDay, listDates } from './reportDates';
 import type { DateRange, DayTable, IsoDate } from './types';
 
 /** `dates` must be consecutive, oldest first. */
-export function listDatesWithoutReport<Totals>(
+export function listUnstoredDates<Totals>(
   table: DayTable<Totals>,
   dates: IsoDate[],
 ): IsoDate[] {
-  const { rowCount } = table;
+  const { fetchedAt } = table;
   const offset = dates[0] ? getDayIndex(table, dates[0]) : 0;
-  // Most games have a report on every day up to the end of their table.
-  if (offset >= 0 && !rowCount.includes(null, offset)) {
-    return dates.slice(Math.max(0, rowCount.length - offset));
+  // Most tables have no gap, so only the dates after their end are missing.
+  if (offset >= 0 && !fetchedAt.includes(null, offset)) {
+    return dates.slice(Math.max(0, fetchedAt.length - offset));
   }
   return dates.filter(
-    (_date, index) => typeof rowCount[offset + index] !== 'number',
+    (_date, index) => typeof fetchedAt[offset + index] !== 'number',
   );
 }
 

@@ -1,11 +1,10 @@
-import { DAY_MS } from '../config/durations';
 import {
-  createDayTable,
-  getDayTotals,
-  getFetchTime,
-  hasReport,
-} from './dayTable';
-import { addDays, getDayEndTime, listDates } from './reportDates';
+  getSalesDayState,
+  getWishlistDayState,
+  isReportedState,
+} from './dayStates';
+import { createDayTable, getDayTotals, hasReport } from './dayTable';
+import { listDates } from './reportDates';
 import { SALES_FIELDS } from './salesTotals';
 import type {
   DailyTotals,
@@ -16,7 +15,6 @@ import type {
   ReportedDay,
   ReportKind,
   SalesTotals,
-  Timestamp,
   WishlistTotals,
 } from './types';
 import { WISHLIST_FIELDS } from './wishlistTotals';
@@ -30,15 +28,6 @@ export const EMPTY_DAILY_TOTALS: DailyTotals = {
   sales: { days: createDayTable(SALES_FIELDS), syncState: null },
   isOutsideAccount: false,
 };
-
-/** Valve can publish or extend a day until 24 hours after it ends. */
-export function isDayFinalAt(
-  time: Timestamp,
-  date: IsoDate,
-  report: ReportKind,
-): boolean {
-  return time >= getDayEndTime(date, report) + DAY_MS;
-}
 
 export function isReported<Value>(
   day: ReportDay<Value>,
@@ -58,61 +47,13 @@ export function listReportedValues<Value>(days: ReportDay<Value>[]): Value[] {
   return days.filter(isReported).map(day => day.value);
 }
 
-export function getWishlistDayState(
-  { wishlist: { days, firstDate } }: DailyTotals,
-  date: IsoDate,
-): DayState {
-  const isStoredReport = hasReport(days, date);
-  if (!isStoredReport && firstDate !== null && date < firstDate) {
-    return 'complete';
-  }
-  const fetchedAt = getFetchTime(days, date);
-  if (fetchedAt === null) {
-    return 'notLoaded';
-  }
-  if (isStoredReport) {
-    return fetchedAt >= getDayEndTime(date, 'wishlist')
-      ? 'complete'
-      : 'partial';
-  }
-  return isDayFinalAt(fetchedAt, date, 'wishlist') ? 'complete' : 'unpublished';
-}
-
-export function getSalesDayState(
-  { sales: { days, syncState }, isOutsideAccount }: DailyTotals,
-  date: IsoDate,
-): DayState {
-  if (!syncState || date < syncState.startDate) {
-    return 'notLoaded';
-  }
-  const { changedDatesFetchedAt, pendingSalesDates } = syncState;
-  const isPending = pendingSalesDates.includes(date);
-  const fetchedAt = getFetchTime(days, date);
-  if (fetchedAt !== null) {
-    // A changed-dates response that omits a date confirms its stored totals.
-    const confirmedAt = isPending
-      ? fetchedAt
-      : Math.max(fetchedAt, changedDatesFetchedAt);
-    return confirmedAt >= getDayEndTime(date, 'sales') ? 'complete' : 'partial';
-  }
-  if (isPending || isOutsideAccount) {
-    return 'notLoaded';
-  }
-  if (isDayFinalAt(changedDatesFetchedAt, date, 'sales')) {
-    return 'complete';
-  }
-  const startsAfterRequest =
-    getDayEndTime(addDays(date, -1), 'sales') > changedDatesFetchedAt;
-  return startsAfterRequest ? 'notLoaded' : 'unpublished';
-}
-
 /** Calls `getValue` only for a reported day. */
 export function createReportDay<Value>(
   date: IsoDate,
   state: DayState,
   getValue: () => Value,
 ): ReportDay<Value> {
-  if (state === 'unpublished' || state === 'notLoaded') {
+  if (!isReportedState(state)) {
     return { date, status: state };
   }
   return {

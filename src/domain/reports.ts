@@ -1,11 +1,16 @@
-import { listDatesWithoutReport, sumFields } from './dayTableRanges';
+import {
+  getSalesDayState,
+  getWishlistDayState,
+  isReportedState,
+  isSalesDayKnownEmpty,
+  isWishlistDayKnownEmpty,
+} from './dayStates';
+import { listUnstoredDates, sumFields } from './dayTableRanges';
 import { addDays, getRetentionRange, listDates } from './reportDates';
 import {
   createReportDay,
   getSalesDay,
-  getSalesDayState,
   getWishlistDay,
-  getWishlistDayState,
   isReported,
 } from './reportDays';
 import { SALES_FIELDS } from './salesTotals';
@@ -29,6 +34,8 @@ export interface Report<Totals> {
   isPublishedPerGame: boolean;
   fields: (keyof Totals)[];
   getTable(game: DailyTotals): DayTable<Totals>;
+  /** A day that is neither stored nor known to be empty is not loaded. */
+  isKnownEmpty(game: DailyTotals, date: IsoDate): boolean;
   getDayState(game: DailyTotals, date: IsoDate): DayState;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<Totals>;
 }
@@ -38,6 +45,7 @@ export const WISHLIST_REPORT: Report<WishlistTotals> = {
   isPublishedPerGame: true,
   fields: WISHLIST_FIELDS,
   getTable: game => game.wishlist.days,
+  isKnownEmpty: isWishlistDayKnownEmpty,
   getDayState: getWishlistDayState,
   getDay: getWishlistDay,
 };
@@ -47,6 +55,7 @@ export const SALES_REPORT: Report<SalesTotals> = {
   isPublishedPerGame: false,
   fields: SALES_FIELDS,
   getTable: game => game.sales.days,
+  isKnownEmpty: isSalesDayKnownEmpty,
   getDayState: getSalesDayState,
   getDay: getSalesDay,
 };
@@ -68,22 +77,19 @@ export function aggregateRange<Totals, Sum>(
 ): RangeSummary<Sum> {
   const dates = listDates(range);
   const notLoadedDates = new Set<IsoDate>();
-  let reportedCount = games.length * dates.length;
+  let hasReportedDay = false;
   games.forEach(game => {
-    // A day that has a report is always reported, so its state is not needed.
-    listDatesWithoutReport(report.getTable(game), dates).forEach(date => {
-      const state = report.getDayState(game, date);
-      if (state === 'notLoaded') {
-        notLoadedDates.add(date);
-      }
-      if (state === 'notLoaded' || state === 'unpublished') {
-        reportedCount -= 1;
-      }
-    });
+    const missingDates = listUnstoredDates(report.getTable(game), dates).filter(
+      date => !report.isKnownEmpty(game, date),
+    );
+    missingDates.forEach(date => notLoadedDates.add(date));
+    hasReportedDay ||=
+      missingDates.length < dates.length &&
+      dates.some(date => isReportedState(report.getDayState(game, date)));
   });
   return {
     range,
-    totals: reportedCount > 0 ? calculateSum() : null,
+    totals: hasReportedDay ? calculateSum() : null,
     notLoadedDayCount: notLoadedDates.size,
   };
 }

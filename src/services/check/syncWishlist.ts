@@ -1,8 +1,8 @@
 import { getErrorCode } from '../../domain/AppError';
 import { applyWishlistDay } from '../../domain/dailyTotalsUpdates';
+import { isDayFinalAt } from '../../domain/dayStates';
 import { getFetchTime } from '../../domain/dayTable';
 import { mergeLabels } from '../../domain/dimensionLabels';
-import { isDayFinalAt } from '../../domain/reportDays';
 import { getDailyTotals, updateDailyTotals } from '../../domain/storedData';
 import type { IsoDate } from '../../domain/types';
 import { listCountryRows } from '../../domain/wishlistTotals';
