@@ -92,3 +92,33 @@ it('rejects an amount that is too large to be exact', async () => {
     'malformedResponse',
   );
 });
+
+describe('a page of 4,000 rows', () => {
+  function createLargePageClient() {
+    const testClient = createTestClient();
+    testClient.valve.salesPageSize = 4000;
+    testClient.account.setSales(
+      DATE,
+      times(4000, () => ({})),
+    );
+    return testClient;
+  }
+
+  it('is read completely', async () => {
+    const { client } = createLargePageClient();
+
+    const { rowsByAppId } = await client.fetchSales(DATE, [APP_ID]);
+
+    expect(rowsByAppId.get(APP_ID)).toHaveLength(4000);
+  });
+
+  it('yields to the event loop while it is parsed', async () => {
+    const { client, clock, valve } = createLargePageClient();
+    valve.latencyMs = 100;
+    const waitForDelay = jest.spyOn(clock, 'waitForDelay');
+
+    await client.fetchSales(DATE, [APP_ID]);
+
+    expect(waitForDelay).toHaveBeenCalledWith(0);
+  });
+});
