@@ -17,6 +17,7 @@ import type {
   Settings,
   StoreSnapshot,
 } from './types';
+import { applyEnteredBalance } from './wishlistBalance';
 
 /** Everything that is stored and read at start. Report rows are read on demand. */
 export interface StoredData {
@@ -138,6 +139,29 @@ export function deleteReports(data: StoredData): StoredData {
     dailyTotals: {},
     storeSnapshots: {},
   };
+}
+
+/**
+ * Like `deleteReports`, but keeps what the next key cannot fetch: the goals'
+ * expired days and the wishlist balances that the user entered.
+ */
+export function resetReports(
+  previous: StoredData,
+  today: ReportDates,
+): StoredData {
+  const data = pruneStoredData(previous, today);
+  const dailyTotals: StoredData['dailyTotals'] = {};
+  for (const { appId } of data.games) {
+    const checkpoint = getDailyTotals(data, appId).wishlist.balanceCheckpoint;
+    if (checkpoint?.source === 'user') {
+      dailyTotals[appId] = applyEnteredBalance(
+        EMPTY_DAILY_TOTALS,
+        checkpoint.balance,
+        checkpoint.throughDate,
+      );
+    }
+  }
+  return { ...deleteReports(data), dailyTotals };
 }
 
 export function deleteGame(data: StoredData, appId: number): StoredData {

@@ -54,7 +54,7 @@ export function KeyForm({
           </AppText>
           <AppText color="textSecondary">
             {isReplacing
-              ? 'A different key reloads your reports and clears any wishlist totals that you entered. Games, events and goals stay.'
+              ? 'A different key reloads your reports. Your games, events and goals stay.'
               : 'It stays in this phone’s keychain and goes only to Valve.'}
           </AppText>
         </View>

@@ -5,11 +5,14 @@ import {
   TestPhone,
 } from '../../../test/TestPhone';
 import { type Fault, FAULT_RESPONSES } from '../../../test/valve/faults';
-import { ScriptedAccount } from '../../../test/valve/ScriptedAccount';
+import { APP_ID, ScriptedAccount } from '../../../test/valve/ScriptedAccount';
+import { getDailyTotals } from '../../domain/storedData';
+import { calculateWishlistBalance } from '../../domain/wishlistBalance';
 import { setOffline } from '../slices/deviceSlice';
 import { connectApiKey, removeApiKey, retryStoredApiKey } from './apiKey';
 import { saveEvent } from './events';
 import { addGoal } from './goals';
+import { saveWishlistBalance } from './reports';
 
 const OTHER_API_KEY = 'E5'.repeat(16);
 
@@ -103,6 +106,33 @@ describe('replacing the key', () => {
 
     expect(phone.getFigure('net_usd', '2027-01-05')).toBe(0);
     expect(phone.getFigure('net_usd', '2027-01-06')).toBe(20);
+  });
+
+  it('keeps a wishlist total that the user entered', async () => {
+    const phone = await createCheckedPhone();
+    await phone.dispatch(saveWishlistBalance(APP_ID, 1000, '2027-01-08'));
+
+    await phone.dispatch(connectApiKey(OTHER_API_KEY));
+    await phone.waitUntilCheckFinishes();
+
+    const game = getDailyTotals(phone.data, APP_ID);
+    expect(calculateWishlistBalance(game, '2027-01-09')).toMatchObject({
+      status: 'known',
+      balance: 1000,
+    });
+  });
+
+  it('keeps goal progress from days that expired since the last check', async () => {
+    const phone = await createCheckedPhone();
+    await phone.dispatch(addGoal({ ...GOAL_DRAFT, metric: 'net_usd' }));
+    phone.account.setSales('2027-01-09', [{ grossUsd: 30 }]);
+    await phone.runCheck();
+    phone.clock.advanceDays(91);
+
+    await phone.dispatch(connectApiKey(OTHER_API_KEY));
+    await phone.waitUntilCheckFinishes();
+
+    expect(phone.data.goals[0]?.prunedSubtotals[APP_ID]?.value).toBe(30_0000);
   });
 
   it('stores no late response to the previous key', async () => {

@@ -1,6 +1,11 @@
 import { AppError } from '../../domain/AppError';
 import { parseApiKey } from '../../domain/input/parseApiKey';
-import { deleteReports, updateSettings } from '../../domain/storedData';
+import { getReportDates } from '../../domain/reportDates';
+import {
+  deleteReports,
+  resetReports,
+  updateSettings,
+} from '../../domain/storedData';
 import { INITIAL_WATERMARK } from '../../services/valve/changedDates';
 import { createValveClient } from '../../services/valve/createValveClient';
 import { openStoredKeyClient } from '../../services/valve/openStoredKeyClient';
@@ -14,7 +19,7 @@ export const storeApiKey =
   (apiKey: string): AppThunk =>
   (_dispatch, _getState, context) => {
     const {
-      services: { keychain },
+      services: { keychain, clock },
       database,
       checkRunner,
     } = context;
@@ -25,8 +30,9 @@ export const storeApiKey =
         // In this order, a locked keychain rejects before reports are deleted,
         // and a process exit cannot leave reports under another account's key.
         await keychain.deleteApiKey();
+        const today = getReportDates(clock.getTime());
         await database.updateData(data =>
-          updateSettings(deleteReports(data), { keyPresent: false }),
+          updateSettings(resetReports(data, today), { keyPresent: false }),
         );
         await deleteReportCopies(context);
         await keychain.writeApiKey(apiKey);
