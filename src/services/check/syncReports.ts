@@ -1,6 +1,5 @@
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
-import pLimit from 'p-limit';
 import { MAX_CONCURRENT_REQUEST_COUNT } from '../../config/limits';
 import {
   countDaysBetween,
