@@ -1,11 +1,10 @@
-import union from 'lodash/union';
 import {
   getDayTotals,
   getRowCount,
   listStoredDates,
   setStoredDay,
 } from './dayTable';
-import { getLaterDate } from './reportDates';
+import { getLaterDate, mergeDates } from './reportDates';
 import type {
   DailyTotals,
   IsoDate,
@@ -39,11 +38,11 @@ export function applyChangedDates(
     syncState?.startDate ?? update.retentionStartDate,
     update.retentionStartDate,
   );
-  const pendingSalesDates = union(
-    syncState?.pendingSalesDates,
+  const pendingSalesDates = mergeDates([
+    syncState?.pendingSalesDates ?? [],
     unconfirmedDates,
     update.dates,
-  ).filter(date => date >= startDate);
+  ]).filter(date => date >= startDate);
   return {
     ...game,
     sales: {
@@ -118,7 +117,10 @@ export function invalidateSalesDays(
   if (!syncState) {
     return game;
   }
-  const pendingSalesDates = union(syncState.pendingSalesDates, pacificDates);
+  const pendingSalesDates = mergeDates([
+    syncState.pendingSalesDates,
+    pacificDates,
+  ]);
   return {
     ...game,
     sales: { days, syncState: { ...syncState, pendingSalesDates } },

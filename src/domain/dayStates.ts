@@ -1,9 +1,10 @@
 import { DAY_MS } from '../config/durations';
-import { getFetchTime, hasReport } from './dayTable';
+import { getDayIndex, getFetchTime, hasReport } from './dayTable';
 import { memoizeConversion } from './memoizeConversion';
 import { getDayEndTime, getReportDate } from './reportDates';
 import type {
   DailyTotals,
+  DateRange,
   DayState,
   IsoDate,
   ReportKind,
@@ -11,12 +12,16 @@ import type {
 } from './types';
 
 /** Valve can publish or extend a day until 24 hours after it ends. */
+function getFinalTime(date: IsoDate, report: ReportKind): Timestamp {
+  return getDayEndTime(date, report) + DAY_MS;
+}
+
 export function isDayFinalAt(
   time: Timestamp,
   date: IsoDate,
   report: ReportKind,
 ): boolean {
-  return time >= getDayEndTime(date, report) + DAY_MS;
+  return time >= getFinalTime(date, report);
 }
 
 /** For a day that is not stored: Valve has no wishlist data before `firstDate`. */
@@ -45,6 +50,23 @@ export function getWishlistDayState(
     return 'notLoaded';
   }
   return isDayFinalAt(fetchedAt, date, 'wishlist') ? 'complete' : 'unpublished';
+}
+
+/** A quick test that implies that every day of `range` is complete. */
+export function isWishlistRangeFinal(
+  { wishlist: { days } }: DailyTotals,
+  range: DateRange,
+): boolean {
+  const offset = getDayIndex(days, range.startDate);
+  const lastIndex = getDayIndex(days, range.endDate);
+  const firstFinalTime = getFinalTime(range.startDate, 'wishlist');
+  return (
+    offset >= 0 &&
+    lastIndex < days.fetchedAt.length &&
+    days.fetchedAt
+      .slice(offset, lastIndex + 1)
+      .every((time, index) => (time ?? 0) >= firstFinalTime + index * DAY_MS)
+  );
 }
 
 const getRequestDate = memoizeConversion(
@@ -82,6 +104,20 @@ export function getSalesDayState(game: DailyTotals, date: IsoDate): DayState {
     ? fetchedAt
     : Math.max(fetchedAt, changedDatesFetchedAt);
   return confirmedAt >= getDayEndTime(date, 'sales') ? 'complete' : 'partial';
+}
+
+/** A quick test that implies that every day of `range` is complete. */
+export function isSalesRangeFinal(
+  game: DailyTotals,
+  range: DateRange,
+): boolean {
+  const { syncState } = game.sales;
+  return (
+    syncState?.pendingSalesDates.length === 0 &&
+    !game.isOutsideAccount &&
+    range.startDate >= syncState.startDate &&
+    isDayFinalAt(syncState.changedDatesFetchedAt, range.endDate, 'sales')
+  );
 }
 
 export function isReportedState(

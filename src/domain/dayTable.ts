@@ -59,11 +59,26 @@ export function hasStoredDays(table: AnyDayTable): boolean {
   return table.fetchedAt.some(time => time !== null);
 }
 
+function listDatesWithValue(
+  table: AnyDayTable,
+  column: 'fetchedAt' | 'rowCount',
+): IsoDate[] {
+  const dates: IsoDate[] = [];
+  table[column].forEach((cell, index) => {
+    if (cell !== null) {
+      dates.push(convertToIsoDate(table.startEpochDay + index));
+    }
+  });
+  return dates;
+}
+
 /** Oldest first. Includes the stored days that have no report. */
 export function listStoredDates(table: AnyDayTable): IsoDate[] {
-  return table.fetchedAt.flatMap((time, index) =>
-    time === null ? [] : convertToIsoDate(table.startEpochDay + index),
-  );
+  return listDatesWithValue(table, 'fetchedAt');
+}
+
+export function listDatesWithReport(table: AnyDayTable): IsoDate[] {
+  return listDatesWithValue(table, 'rowCount');
 }
 
 /** Pads a copy of `column` with `emptyCell` up to `index`, which may be negative. */

@@ -6,9 +6,7 @@ import {
   getEarlierDate,
   getReportDate,
   getRetentionRange,
-  listDates,
 } from './reportDates';
-import { isComplete } from './reportDays';
 import type {
   DailyTotals,
   DateRange,
@@ -49,7 +47,11 @@ function limitToDeadline(goal: Goal, date: IsoDate): IsoDate {
 /** A subtotal that ends on the day before the goal's first day. */
 function createEmptySubtotal(goal: Goal): PrunedSubtotal {
   const startDate = getReportDate(goal.createdAt, METRICS[goal.metric].report);
-  return { value: 0, throughDate: addDays(startDate, -1), missingDayCount: 0 };
+  return {
+    value: 0,
+    throughDate: addDays(startDate, -1),
+    hasMissingDays: false,
+  };
 }
 
 /** The last day before retention that counts toward the goal. */
@@ -68,16 +70,17 @@ function extendSubtotal(
   if (throughDate <= subtotal.throughDate) {
     return subtotal;
   }
-  let { value, missingDayCount } = subtotal;
-  for (const date of listDates({
+  const metric = METRICS[goal.metric];
+  const range = {
     startDate: addDays(subtotal.throughDate, 1),
     endDate: throughDate,
-  })) {
-    const day = METRICS[goal.metric].getDay(game, date);
-    value += day.status === 'reported' ? day.value : 0;
-    missingDayCount += isComplete(day) ? 0 : 1;
-  }
-  return { value, throughDate, missingDayCount };
+  };
+  return {
+    value: subtotal.value + metric.sumRange([game], range),
+    throughDate,
+    hasMissingDays:
+      subtotal.hasMissingDays || !metric.isRangeComplete(game, range),
+  };
 }
 
 /** Adds the days outside retention to the goal. Returns `goal` if there are none. */
@@ -88,9 +91,9 @@ export function addPrunedDaysToGoal(
 ): Goal {
   const emptySubtotal = createEmptySubtotal(goal);
   const lastPrunedDate = getLastPrunedDate(goal, today);
-  let { prunedSubtotals } = goal;
-  for (const [appId, game] of filterGoalGames(goal, games)) {
-    const subtotal = prunedSubtotals[appId] ?? emptySubtotal;
+  const extendedSubtotals: Goal['prunedSubtotals'] = {};
+  filterGoalGames(goal, games).forEach((game, appId) => {
+    const subtotal = goal.prunedSubtotals[appId] ?? emptySubtotal;
     const extendedSubtotal = extendSubtotal(
       goal,
       subtotal,
@@ -98,12 +101,15 @@ export function addPrunedDaysToGoal(
       lastPrunedDate,
     );
     if (extendedSubtotal !== subtotal) {
-      prunedSubtotals = { ...prunedSubtotals, [appId]: extendedSubtotal };
+      extendedSubtotals[appId] = extendedSubtotal;
     }
-  }
-  return prunedSubtotals === goal.prunedSubtotals
+  });
+  return Object.keys(extendedSubtotals).length === 0
     ? goal
-    : { ...goal, prunedSubtotals };
+    : {
+        ...goal,
+        prunedSubtotals: { ...goal.prunedSubtotals, ...extendedSubtotals },
+      };
 }
 
 /** The last day of `range` that began below the target. */
@@ -154,9 +160,7 @@ export function calculateGoalProgress(
       value >= goal.target
         ? findReachedDate(goal, goalGames, range, prunedValue)
         : null,
-    hasUnfetchableDays: subtotals.some(
-      subtotal => subtotal.missingDayCount > 0,
-    ),
+    hasUnfetchableDays: subtotals.some(subtotal => subtotal.hasMissingDays),
     notLoadedDayCount,
   };
 }

@@ -5,6 +5,7 @@ import {
   aggregateRange,
   findLatestCompleteDate,
   getLatestDay,
+  isRangeComplete,
   type RangeSummary,
   type Report,
   SALES_REPORT,
@@ -27,7 +28,10 @@ export interface Metric {
   unit: MetricUnit;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<number>;
   getLatestDay(games: DailyTotals[], today: IsoDate): ReportDay<number>;
-  /** Oldest first. A day without a report adds zero. */
+  isRangeComplete(game: DailyTotals, range: DateRange): boolean;
+  /** A day without a report adds zero. */
+  sumRange(games: DailyTotals[], range: DateRange): number;
+  /** `sumRange` of each day, oldest first. */
   sumByDay(games: DailyTotals[], range: DateRange): number[];
   summarizeRange(games: DailyTotals[], range: DateRange): RangeSummary<number>;
   findLatestCompleteDate(games: DailyTotals[], today: IsoDate): IsoDate | null;
@@ -51,7 +55,7 @@ function defineMetric<
   fields: Field[],
   getValue: (totals: Record<Field, number>) => number,
 ): ReportMetric<Totals> {
-  const sumGames = (games: DailyTotals[], range: DateRange): number =>
+  const sumRange = (games: DailyTotals[], range: DateRange): number =>
     getValue(sumFields(games.map(report.getTable), fields, range));
 
   return {
@@ -64,12 +68,14 @@ function defineMetric<
       ),
     getLatestDay: (games, today) =>
       getLatestDay(report, games, today, date =>
-        sumGames(games, { startDate: date, endDate: date }),
+        sumRange(games, { startDate: date, endDate: date }),
       ),
+    isRangeComplete: (game, range) => isRangeComplete(report, game, range),
+    sumRange,
     sumByDay: (games, range) =>
       sumFieldsByDay(games.map(report.getTable), fields, range).map(getValue),
     summarizeRange: (games, range) =>
-      aggregateRange(report, games, range, () => sumGames(games, range)),
+      aggregateRange(report, games, range, () => sumRange(games, range)),
     findLatestCompleteDate: (games, today) =>
       findLatestCompleteDate(report, games, today),
   };

@@ -100,3 +100,8 @@ export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
   }
   return dates;
 }
+
+/** Each date once. lodash's `union` takes quadratic time below 200 items. */
+export function mergeDates(dateLists: IsoDate[][]): IsoDate[] {
+  return [...new Set(dateLists.flat())];
+}

@@ -3,7 +3,9 @@ import {
   getWishlistDayState,
   isReportedState,
   isSalesDayKnownEmpty,
+  isSalesRangeFinal,
   isWishlistDayKnownEmpty,
+  isWishlistRangeFinal,
 } from './dayStates';
 import { listUnstoredDates, sumFields } from './dayTableRanges';
 import { addDays, getRetentionRange, listDates } from './reportDates';
@@ -36,6 +38,7 @@ export interface Report<Totals> {
   getTable(game: DailyTotals): DayTable<Totals>;
   /** A day that is neither stored nor known to be empty is not loaded. */
   isKnownEmpty(game: DailyTotals, date: IsoDate): boolean;
+  isRangeFinal(game: DailyTotals, range: DateRange): boolean;
   getDayState(game: DailyTotals, date: IsoDate): DayState;
   getDay(game: DailyTotals, date: IsoDate): ReportDay<Totals>;
 }
@@ -46,6 +49,7 @@ export const WISHLIST_REPORT: Report<WishlistTotals> = {
   fields: WISHLIST_FIELDS,
   getTable: game => game.wishlist.days,
   isKnownEmpty: isWishlistDayKnownEmpty,
+  isRangeFinal: isWishlistRangeFinal,
   getDayState: getWishlistDayState,
   getDay: getWishlistDay,
 };
@@ -56,6 +60,7 @@ export const SALES_REPORT: Report<SalesTotals> = {
   fields: SALES_FIELDS,
   getTable: game => game.sales.days,
   isKnownEmpty: isSalesDayKnownEmpty,
+  isRangeFinal: isSalesRangeFinal,
   getDayState: getSalesDayState,
   getDay: getSalesDay,
 };
@@ -105,6 +110,26 @@ export function summarizeRange<Totals>(
     range,
     () => sumFields(games.map(report.getTable), report.fields, range) as Totals,
   );
+}
+
+export function isRangeComplete<Totals>(
+  report: Report<Totals>,
+  game: DailyTotals,
+  range: DateRange,
+): boolean {
+  if (report.isRangeFinal(game, range)) {
+    return true;
+  }
+  for (
+    let date = range.endDate;
+    date >= range.startDate;
+    date = addDays(date, -1)
+  ) {
+    if (report.getDayState(game, date) !== 'complete') {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** One date across `games`. It is not loaded until every game's day is. */

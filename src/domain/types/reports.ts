@@ -1,4 +1,4 @@
-import type { IsoDate, Money, Timestamp } from '.';
+import type { IsoDate, Money, Timestamp } from './primitives';
 
 export interface WishlistTotals {
   adds: number;

@@ -43,8 +43,8 @@ export interface PrunedSubtotal {
   value: number;
   /** The last day included in `value`. */
   throughDate: IsoDate;
-  /** Days that left retention before they were completely loaded. */
-  missingDayCount: number;
+  /** Some days left retention before they were completely loaded. */
+  hasMissingDays: boolean;
 }
 
 export interface Goal {

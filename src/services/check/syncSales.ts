@@ -1,4 +1,3 @@
-import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { AppError } from '../../domain/AppError';
 import {
@@ -6,7 +5,7 @@ import {
   applySalesDay,
 } from '../../domain/dailyTotalsUpdates';
 import { mergeLabels } from '../../domain/dimensionLabels';
-import { getRetentionRange } from '../../domain/reportDates';
+import { getRetentionRange, mergeDates } from '../../domain/reportDates';
 import {
   convertToSalesColumns,
   sumSalesColumns,
@@ -63,9 +62,12 @@ export async function syncChangedDates(context: CheckContext): Promise<void> {
       return prunedData;
     }
     const retentionStartDate = getRetentionRange(today.sales).startDate;
+    // Watermark 0 lists every date in the account's history.
+    const dates = changedDates.dates.filter(date => date >= retentionStartDate);
     return updateDailyTotals(prunedData, appIds, totals =>
       applyChangedDates(totals, {
-        ...changedDates,
+        dates,
+        highWatermark: changedDates.highWatermark,
         requestedWatermark,
         fetchedAt,
         retentionStartDate,
@@ -82,9 +84,9 @@ export async function syncChangedDates(context: CheckContext): Promise<void> {
 }
 
 export function listPendingSalesDates(context: CheckContext): IsoDate[] {
-  return union(
-    ...context.appIds.map(
-      appId => getSyncState(context, appId)?.pendingSalesDates,
+  return mergeDates(
+    context.appIds.map(
+      appId => getSyncState(context, appId)?.pendingSalesDates ?? [],
     ),
   );
 }

@@ -25,7 +25,7 @@ import { listRowsWithTotals } from '../../domain/salesColumns';
 import { getDailyTotals, type StoredData } from '../../domain/storedData';
 import type { DateRange, Game } from '../../domain/types';
 import { listCountryRows } from '../../domain/wishlistTotals';
-import { Database } from '../storage/Database';
+import type { Database } from '../storage/Database';
 import {
   countStoredRows,
   type GameDate,

@@ -86,8 +86,8 @@ export class Database {
   /** Removes the rows of pruned days and the values of deleted reports. */
   removeObsoleteValues(): Promise<void> {
     return this.runSerially(async () => {
-      const referencedKeys = listReferencedKeys(this.getData());
       const storageKeys = await this.storage.getAllKeys();
+      const referencedKeys = listReferencedKeys(this.getData());
       await this.storage.removeMany(
         storageKeys.filter(storageKey => !referencedKeys.has(storageKey)),
       );

@@ -17,7 +17,7 @@ import type {
   ReportKind,
   WishlistDay,
 } from '../../domain/types';
-import { Database } from './Database';
+import type { Database } from './Database';
 import { decodeValue } from './decodeValue';
 import { salesColumnsSchema } from './reportValues/salesRows';
 import { wishlistDetailsSchema } from './reportValues/wishlistDetails';

@@ -69,7 +69,7 @@ export const goalsSchema: v.GenericSchema<Goal[]> = v.array(
       v.object({
         value: v.number(),
         throughDate: dateSchema,
-        missingDayCount: integerSchema,
+        hasMissingDays: v.boolean(),
       }),
     ),
   }),

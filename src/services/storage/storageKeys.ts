@@ -1,4 +1,4 @@
-import { hasReport, listStoredDates } from '../../domain/dayTable';
+import { listDatesWithReport } from '../../domain/dayTable';
 import type { StoredData } from '../../domain/storedData';
 import type { IsoDate, ReportKind } from '../../domain/types';
 
@@ -45,11 +45,8 @@ export function listReferencedKeys(data: StoredData): Set<string> {
     }
     storageKeys.add(getDailyTotalsKey(appId));
     for (const report of ['wishlist', 'sales'] as const) {
-      const { days } = totals[report];
-      for (const date of listStoredDates(days)) {
-        if (hasReport(days, date)) {
-          storageKeys.add(getRowsKey(report, appId, date));
-        }
+      for (const date of listDatesWithReport(totals[report].days)) {
+        storageKeys.add(getRowsKey(report, appId, date));
       }
     }
   }

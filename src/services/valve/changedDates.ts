@@ -7,20 +7,20 @@ import type { ValveHost } from './ValveHost';
 /** Requests every date in the account's history. */
 export const INITIAL_WATERMARK = '0';
 
+const responseSchema = z
+  .object({
+    dates: createListSchema(dateSchema),
+    result_highwatermark: uint64Schema.optional(),
+  })
+  .refine(
+    response =>
+      response.result_highwatermark !== undefined ||
+      response.dates.length === 0,
+  );
+
 const CHANGED_DATES_ENDPOINT = {
   path: '/IPartnerFinancialsService/GetChangedDatesForPartner/v001/',
-  schema: z.object({
-    response: z
-      .object({
-        dates: createListSchema(dateSchema),
-        result_highwatermark: uint64Schema.optional(),
-      })
-      .refine(
-        response =>
-          response.result_highwatermark !== undefined ||
-          response.dates.length === 0,
-      ),
-  }),
+  schema: z.compile(z.object({ response: responseSchema })),
 };
 
 export async function fetchChangedDates(

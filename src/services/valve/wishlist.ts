@@ -9,7 +9,7 @@ import {
   dateSchema,
 } from './fieldSchemas';
 import type { WishlistReport } from './types';
-import { ValveHost } from './ValveHost';
+import type { ValveHost } from './ValveHost';
 
 const countersSchema = z.object({
   wishlist_adds: countSchema,
