@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -52,6 +53,7 @@ function DateTile(): ReactElement {
 function LeadFigure(): ReactElement {
   const { metrics, leadMetricId, leadTrendPct } = useAppSelector(
     selectDashboardFigures,
+    isEqual,
   );
   const isChecking = useAppSelector(selectIsChecking);
   const { totals, notLoadedDayCount } = metrics[leadMetricId].week;

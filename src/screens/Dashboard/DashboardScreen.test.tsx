@@ -182,6 +182,24 @@ describe('Dashboard', () => {
     );
     expect(renderedNames).toEqual(['totals', 'card']);
   });
+
+  it('does not render a card when a day before its week is stored', async () => {
+    const phone = await renderCheckedApp(() => {});
+    const label = within(getGameCard(APP_ID)).getByText('Wishlist net');
+    const previousProps = label.props;
+    const day = {
+      totals: { ...ZERO_WISHLIST_TOTALS, adds: 7 },
+      fetchedAt: phone.clock.getTime(),
+      rowCount: 1,
+    };
+    const data = updateDailyTotals(phone.data, [APP_ID], totals =>
+      applyWishlistDay(totals, '2026-12-01', day, null),
+    );
+
+    await settleApp(() => phone.dispatch(replaceData(data)));
+
+    expect(label.props).toBe(previousProps);
+  });
 });
 
 describe('a publisher’s Dashboard', () => {

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Figure } from '../../components/Figure/Figure';
@@ -113,7 +114,7 @@ function TotalCard({
 }
 
 export function DashboardTotals(): ReactElement {
-  const { metrics } = useAppSelector(selectDashboardFigures);
+  const { metrics } = useAppSelector(selectDashboardFigures, isEqual);
   const noSalesReason = useAppSelector(state =>
     selectNoSalesReason(state, null),
   );

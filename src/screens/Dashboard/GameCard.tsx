@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
@@ -6,17 +7,12 @@ import { GameArtwork } from '../../components/GameArtwork/GameArtwork';
 import { Column, Row } from '../../components/Layout/Layout';
 import { Sparkline } from '../../components/Sparkline/Sparkline';
 import { Touchable } from '../../components/Touchable/Touchable';
-import { calculateBarHeights } from '../../domain/sparkline';
 import type { Game } from '../../domain/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCardTextWidth } from '../../hooks/useCardTextWidth';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectDailyTotals,
-  selectIsReadOnly,
-  selectReportDates,
-  selectStoreSnapshot,
-} from '../../store/selectors';
+import { selectIsReadOnly, selectStoreSnapshot } from '../../store/selectors';
+import { selectCardFigures } from '../../store/selectors/gameCard';
 import { OUTSIDE_ACCOUNT_MESSAGE } from '../../utils/describeCoverage';
 import {
   describeReleaseState,
@@ -34,8 +30,10 @@ export const GameCard = memo(function GameCardContent({
 }): ReactElement {
   const { appId } = game;
   const navigation = useAppNavigation();
-  const today = useAppSelector(selectReportDates);
-  const totals = useAppSelector(state => selectDailyTotals(state, appId));
+  const { barHeights, isOutsideAccount } = useAppSelector(
+    state => selectCardFigures(state, appId),
+    isEqual,
+  );
   const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
   const isReadOnly = useAppSelector(state => selectIsReadOnly(state, appId));
   const hasRoomForSparkline = useCardTextWidth() >= MIN_SPARKLINE_CARD_WIDTH;
@@ -61,14 +59,10 @@ export const GameCard = memo(function GameCardContent({
             (isReadOnly ? (
               <Badge label="Read-only" icon="lock" />
             ) : (
-              <Sparkline
-                barHeights={calculateBarHeights(totals, today.wishlist)}
-                width={58}
-                height={30}
-              />
+              <Sparkline barHeights={barHeights} width={58} height={30} />
             ))}
         </Row>
-        {totals.isOutsideAccount ? (
+        {isOutsideAccount ? (
           <Row>
             <Badge
               label={OUTSIDE_ACCOUNT_MESSAGE}

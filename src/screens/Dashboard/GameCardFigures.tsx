@@ -1,20 +1,13 @@
+import isEqual from 'lodash/isEqual';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Caption } from '../../components/AppText/AppText';
 import { Figure } from '../../components/Figure/Figure';
 import { Row } from '../../components/Layout/Layout';
 import { DAY_MS } from '../../config/durations';
-import { summarizeLastWeek } from '../../domain/dashboard';
-import { METRICS } from '../../domain/metrics';
-import { calculateWishlistBalance } from '../../domain/wishlistBalance';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectDailyTotals,
-  selectIsChecking,
-  selectReportDates,
-  selectStoreSnapshot,
-} from '../../store/selectors';
-import { selectNoSalesReason } from '../../store/selectors/noSalesReason';
+import { selectIsChecking, selectStoreSnapshot } from '../../store/selectors';
+import { selectCardFigures } from '../../store/selectors/gameCard';
 import { getSignColor } from '../../styles/colors';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { formatShortDate } from '../../utils/formatDates';
@@ -52,8 +45,10 @@ export function GameCardFigures({
   appId,
   isReadOnly,
 }: GameCardFiguresProps): ReactElement {
-  const today = useAppSelector(selectReportDates);
-  const totals = useAppSelector(state => selectDailyTotals(state, appId));
+  const { wishlistWeek, salesWeek, noSalesReason, balance } = useAppSelector(
+    state => selectCardFigures(state, appId),
+    isEqual,
+  );
   const snapshot = useAppSelector(state => selectStoreSnapshot(state, appId));
   const playerCount = useAppSelector(({ device }) => {
     const players = snapshot.currentPlayers;
@@ -62,15 +57,6 @@ export function GameCardFigures({
       ? players.value
       : null;
   });
-  const wishlistWeek = summarizeLastWeek(METRICS.wishlist_net, [totals], today);
-  const salesWeek = summarizeLastWeek(METRICS.net_usd, [totals], today);
-  const noSalesReason = useAppSelector(state =>
-    selectNoSalesReason(state, appId),
-  );
-  const balance =
-    noSalesReason === 'unreleased'
-      ? calculateWishlistBalance(totals, today.wishlist)
-      : null;
   const notLoadedSalesDayCount = noSalesReason
     ? 0
     : salesWeek.notLoadedDayCount;

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { AppText, Caption } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
@@ -7,10 +8,10 @@ import {
 } from '../../components/Explainable/Explainable';
 import { Figure } from '../../components/Figure/Figure';
 import { LabeledValue } from '../../components/LabeledValue/LabeledValue';
-import { hasRevenue, summarizeMonthToDate } from '../../domain/dashboard';
 import { estimatePayout } from '../../domain/salesTotals';
 import { useAppSelector } from '../../store/hooks';
-import { selectCountedTotals, selectReportDates } from '../../store/selectors';
+import { selectReportDates } from '../../store/selectors';
+import { selectMonthSales } from '../../store/selectors/dashboard';
 import { describeNotLoadedDays } from '../../utils/describeCoverage';
 import { EXPLANATIONS } from '../../utils/explanations';
 import { formatDate } from '../../utils/formatDates';
@@ -18,12 +19,12 @@ import { formatMetric } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
 export function MonthPayout(): ReactElement | null {
-  const games = [...useAppSelector(selectCountedTotals).values()];
+  const monthSales = useAppSelector(selectMonthSales, isEqual);
   const today = useAppSelector(selectReportDates).sales;
-  if (!games.some(hasRevenue)) {
+  if (!monthSales) {
     return null;
   }
-  const { totals, notLoadedDayCount } = summarizeMonthToDate(games, today);
+  const { totals, notLoadedDayCount } = monthSales;
   return (
     <Explainable explanation={EXPLANATIONS.payout}>
       <Card>

@@ -2,12 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import { calculateTrend } from '../../domain/comparison';
 import {
   chooseLeadMetric,
+  hasRevenue,
   type LeadMetricId,
   summarizeLastWeek,
+  summarizeMonthToDate,
 } from '../../domain/dashboard';
 import { type Metric, METRICS } from '../../domain/metrics';
 import type { RangeSummary } from '../../domain/reports';
-import type { ReportDay } from '../../domain/types';
+import type { ReportDay, SalesTotals } from '../../domain/types';
 import { selectCountedTotals, selectReportDates } from '.';
 
 export interface MetricFigures {
@@ -40,5 +42,16 @@ export const selectDashboardFigures = createSelector(
       leadMetricId,
       leadTrendPct: calculateTrend(leadMetric, games, today[leadMetric.report]),
     };
+  },
+);
+
+/** Null when no game has revenue. */
+export const selectMonthSales = createSelector(
+  [selectCountedTotals, selectReportDates],
+  (totals, today): RangeSummary<SalesTotals> | null => {
+    const games = [...totals.values()];
+    return games.some(hasRevenue)
+      ? summarizeMonthToDate(games, today.sales)
+      : null;
   },
 );
