@@ -174,6 +174,21 @@ it('keeps stored sales when the key loses sales access', async () => {
   expect(phone.getFigure('net_usd', DATE)).toBe(10);
 });
 
+it('stores every game of a date that is encoded in several chunks', async () => {
+  const appIds = [APP_ID, OTHER_APP_ID];
+  const phone = await createConnectedPhone({ appIds });
+  phone.account.setSales(
+    DATE,
+    appIds.flatMap(appId => Array(2500).fill({ appId, grossUsd: 1 })),
+  );
+
+  await phone.runCheck();
+
+  expect(appIds.map(appId => phone.getFigure('net_usd', DATE, appId))).toEqual([
+    2500, 2500,
+  ]);
+});
+
 describe('stored totals', () => {
   async function fetchTotals(lines: Partial<SalesLineOptions>[]) {
     const phone = await createConnectedPhone();

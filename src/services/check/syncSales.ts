@@ -27,6 +27,9 @@ import { getRowsKey } from '../storage/storageKeys';
 import { INITIAL_WATERMARK } from '../valve/changedDates';
 import type { CheckContext } from './types';
 
+/** Rows that are summed and encoded between two yields to the event loop. */
+const CHUNK_ROW_COUNT = 2000;
+
 function getSyncState(
   { database }: CheckContext,
   appId: number,
@@ -105,6 +108,7 @@ export async function syncSalesDate(
 
   const days = new Map<number, StoredDay<SalesTotals>>();
   const rowEntries: Record<string, string> = {};
+  let chunkRowCount = 0;
   for (const [appId, rows] of rowsByAppId) {
     if (rows.length > 0) {
       const columns = convertToSalesColumns(rows);
@@ -115,6 +119,11 @@ export async function syncSalesDate(
       });
       rowEntries[getRowsKey('sales', appId, pacificDate)] =
         encodeSalesColumns(columns);
+    }
+    chunkRowCount += rows.length;
+    if (chunkRowCount >= CHUNK_ROW_COUNT) {
+      chunkRowCount = 0;
+      await clock.waitForDelay(0);
     }
   }
   await database.updateData(
