@@ -50,6 +50,8 @@ export const visitFaults: Scenario = async (app, inspectState) => {
   await inspectState('invalid-key');
   await app.pressButton('Fix');
   await inspectState('key-status');
+  await app.pressButton('Replace key');
+  await inspectState('replace-key');
   await app.pressButton('Back');
   await app.openSetting('Check history');
   await inspectState('check-history');
