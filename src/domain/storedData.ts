@@ -145,7 +145,7 @@ export function deleteReports(data: StoredData): StoredData {
  * Like `deleteReports`, but keeps what the next key cannot fetch: the goals'
  * expired days and the wishlist balances that the user entered.
  */
-export function resetReports(
+export function deleteReportsForNewKey(
   previous: StoredData,
   today: ReportDates,
 ): StoredData {

@@ -136,6 +136,7 @@ export function buildSalesDetailCells(
   labels: DimensionLabels,
 ): CsvRow {
   const packageName = getPackageName(labels, row.packageId ?? row.category);
+  // Without a JIT, concat takes half the time of spread.
   return [row.packageId, formatTextCell(packageName)].concat(
     buildCountryCells(row.countryCode, labels),
     [formatTextCell(row.platform), row.discountPct],

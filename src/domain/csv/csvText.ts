@@ -27,6 +27,7 @@ export function formatUsdCell(amount: Money): string {
   return (roundToCents(amount) / 100).toFixed(2);
 }
 
+/** Does not quote or escape: free text must come from `formatTextCell`. */
 export function serializeRows(rows: CsvRow[]): string {
   return rows.map(row => row.join(',') + LINE_END).join('');
 }

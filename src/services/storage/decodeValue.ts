@@ -1,9 +1,6 @@
 import * as v from 'valibot';
 
-/**
- * Null when `text` is missing, is not JSON, or does not match `schema`. Stored
- * values use valibot, whose first parse takes a third of zod's time without a JIT.
- */
+/** Null when `text` is missing, is not JSON, or does not match `schema`. */
 export function decodeValue<Value>(
   text: string | null | undefined,
   schema: v.GenericSchema<unknown, Value>,

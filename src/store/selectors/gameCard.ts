@@ -21,7 +21,7 @@ interface CardFigures {
   isOutsideAccount: boolean;
 }
 
-/** Compare results with `isEqual`: a backfilled day changes none of the values. */
+/** Compare results with `isEqual`: most backfilled days change none of the values. */
 export const selectCardFigures = createSelector(
   [selectDailyTotals, selectReportDates, selectNoSalesReason],
   (game, today, noSalesReason): CardFigures => ({

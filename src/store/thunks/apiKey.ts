@@ -3,7 +3,7 @@ import { parseApiKey } from '../../domain/input/parseApiKey';
 import { getReportDates } from '../../domain/reportDates';
 import {
   deleteReports,
-  resetReports,
+  deleteReportsForNewKey,
   updateSettings,
 } from '../../domain/storedData';
 import { INITIAL_WATERMARK } from '../../services/valve/changedDates';
@@ -32,7 +32,9 @@ export const storeApiKey =
         await keychain.deleteApiKey();
         const today = getReportDates(clock.getTime());
         await database.updateData(data =>
-          updateSettings(resetReports(data, today), { keyPresent: false }),
+          updateSettings(deleteReportsForNewKey(data, today), {
+            keyPresent: false,
+          }),
         );
         await deleteReportCopies(context);
         await keychain.writeApiKey(apiKey);
